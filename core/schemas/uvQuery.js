@@ -1,0 +1,3 @@
+import { createTextSchema } from './fields.js';
+
+export const cityQuerySchema = createTextSchema(100, 'Enter a city.');
