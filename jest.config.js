@@ -1,0 +1,24 @@
+const PLATFORMS = ['ios', 'android', 'web'];
+
+/** Returns the project that runs `*.<platform>.test.js`. The iOS project also runs tests with no suffix. */
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test', '<rootDir>/frontend', '<rootDir>/core'],
+    testMatch: [`<rootDir>/test/frontend/**/*${platform === 'ios' ? '' : `.${platform}`}.test.js`],
+    testPathIgnorePatterns: PLATFORMS.filter((other) => other !== platform).map(
+      (other) => `\\.${other}\\.test\\.js$`,
+    ),
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+      ],
+    },
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: platform === 'web' ? [] : ['react-native-gesture-handler/jestSetup.js'],
+  };
+}
+
+export default { projects: PLATFORMS.map(createProject), testTimeout: 60_000 };
