@@ -1,0 +1,105 @@
+import { NOTIFICATION_CATEGORIES } from '@noonring/core';
+import { createCacheStore } from './cacheStore';
+import { buildNotificationData, createResponseDispatcher } from './responseDispatcher';
+
+/** Timeouts stop while the computer sleeps, so the clock is read again at least this often. */
+const MAX_TIMEOUT_MS = 15_000;
+/** An item this overdue came due with no tab running. It is dropped: it could now fall in quiet hours. */
+const MAX_DELAY_MS = 5 * 60_000;
+
+const PERMISSION_STATUSES = { granted: 'granted', denied: 'denied', default: 'undetermined' };
+
+async function showNotification(id, { fireAt, payload }) {
+  if (Notification.permission !== 'granted') return;
+  const { actions } = NOTIFICATION_CATEGORIES[payload.category];
+  const registration = await navigator.serviceWorker.ready;
+  await registration.showNotification(payload.title, {
+    tag: id,
+    renotify: true,
+    requireInteraction: actions.length > 0,
+    body: payload.body,
+    icon: '/icons/icon-192.png',
+    badge: '/icons/badge.png',
+    actions: actions.map((action) => ({ action: action.id, title: action.title })),
+    data: buildNotificationData(id, fireAt, payload),
+  });
+}
+
+/**
+ * `Push` on the Notification API, or undefined in a browser without it. Browsers cannot schedule a notification, so
+ * every tab watches one shared list of pending items and the first to remove a due item shows it.
+ * public/worker/notificationClicks.js receives the taps.
+ */
+export function createPush({ clock }) {
+  if (!globalThis.Notification || !navigator.serviceWorker) return undefined;
+
+  const { onAction, onOpen, dispatchAction, dispatchOpen } = createResponseDispatcher();
+  const pendingStore = createCacheStore('push-pending');
+  const responseStore = createCacheStore('push-responses');
+  const scheduleChannel = new BroadcastChannel('push-pending');
+  let timeoutId;
+
+  function deliverAt(dueAt) {
+    clearTimeout(timeoutId);
+    if (dueAt === Infinity) return;
+    const delayMs = dueAt - clock.getNow();
+    if (delayMs <= 0) deliverDueItems();
+    else timeoutId = setTimeout(() => deliverAt(dueAt), Math.min(delayMs, MAX_TIMEOUT_MS));
+  }
+
+  function deliverDueItems() {
+    return pendingStore.runExclusive(async ({ getEntries, removeItem }) => {
+      let nextDueAt = Infinity;
+      for (const [id, item] of await getEntries()) {
+        const overdueMs = clock.getNow() - item.dueAt;
+        if (overdueMs < 0) {
+          nextDueAt = Math.min(nextDueAt, item.dueAt);
+          continue;
+        }
+        await removeItem(id);
+        // Not awaited: on a first visit the worker is still installing, and the lock must not wait for it.
+        if (overdueMs <= MAX_DELAY_MS) showNotification(id, item);
+      }
+      deliverAt(nextDueAt);
+    });
+  }
+
+  async function dispatchSavedResponses() {
+    for (const [key, response] of await responseStore.runExclusive(({ getEntries }) => getEntries())) {
+      if (await dispatchAction(response))
+        await responseStore.runExclusive(({ removeItem }) => removeItem(key));
+    }
+  }
+
+  scheduleChannel.addEventListener('message', deliverDueItems);
+  navigator.serviceWorker.addEventListener('message', ({ data }) => {
+    if (data === 'push-response') dispatchSavedResponses();
+    if (data === 'push-open') dispatchOpen();
+  });
+  document.addEventListener('visibilitychange', dispatchSavedResponses);
+  deliverDueItems();
+  dispatchSavedResponses();
+
+  return {
+    onAction,
+    onOpen,
+
+    async schedule(id, fireAt, payload) {
+      const dueAt = Math.max(fireAt, clock.getNow());
+      await pendingStore.runExclusive(({ setItem }) => setItem(id, { fireAt, dueAt, payload }));
+      scheduleChannel.postMessage(id);
+      await deliverDueItems();
+    },
+
+    async cancel(id) {
+      await pendingStore.runExclusive(({ removeItem }) => removeItem(id));
+      const registration = await navigator.serviceWorker.getRegistration();
+      for (const notification of (await registration?.getNotifications({ tag: id })) ?? [])
+        notification.close();
+    },
+
+    getPermission: async () => PERMISSION_STATUSES[Notification.permission],
+    requestPermission: async () => PERMISSION_STATUSES[await Notification.requestPermission()],
+    getDeliveryLimit: async () => 'openTab',
+  };
+}
