@@ -14,7 +14,11 @@ export function createFakePush({
   promptResult = 'granted',
   deliveryLimit = null,
 }) {
-  const { onAction, onOpen, dispatchAction, dispatchOpen } = createResponseDispatcher();
+  const responses = new Set();
+  const { onAction, onOpen, drainQueue, dispatchOpen } = createResponseDispatcher({
+    getEntries: async () => [...responses.entries()],
+    removeItem: async (response) => responses.delete(response),
+  });
   const center = createNotificationCenter({ clock, permission, promptResult });
 
   return {
@@ -38,9 +42,12 @@ export function createFakePush({
     fireOpen: dispatchOpen,
 
     /** Taps button `actionId` of `item` and resolves with whether it was saved. Call it again to redeliver. */
-    fireAction({ id, fireAt, payload }, actionId, timestamp = clock.getNow()) {
+    async fireAction({ id, fireAt, payload }, actionId, timestamp = clock.getNow()) {
       center.removeDelivered(id);
-      return dispatchAction({ actionId, timestamp, data: buildNotificationData(id, fireAt, payload) });
+      const response = { actionId, timestamp, data: buildNotificationData(id, fireAt, payload) };
+      responses.add(response);
+      await drainQueue();
+      return !responses.has(response);
     },
   };
 }

@@ -33,9 +33,11 @@ async function showNotification(id, { fireAt, payload }) {
 export function createPush({ clock }) {
   if (!globalThis.Notification || !navigator.serviceWorker) return undefined;
 
-  const { onAction, onOpen, dispatchAction, dispatchOpen } = createResponseDispatcher();
+  const { onAction, onOpen, drainQueue, dispatchOpen } = createResponseDispatcher(
+    createCacheStore('push-responses'),
+  );
   const pendingStore = createCacheStore('push-pending');
-  const responseStore = createCacheStore('push-responses');
+  const runExclusive = (operation) => navigator.locks.request('push-pending', operation);
   const scheduleChannel = new BroadcastChannel('push-pending');
   let timeoutId;
 
@@ -48,15 +50,15 @@ export function createPush({ clock }) {
   }
 
   function deliverDueItems() {
-    return pendingStore.runExclusive(async ({ getEntries, removeItem }) => {
+    return runExclusive(async () => {
       let nextDueAt = Infinity;
-      for (const [id, item] of await getEntries()) {
+      for (const [id, item] of await pendingStore.getEntries()) {
         const overdueMs = clock.getNow() - item.dueAt;
         if (overdueMs < 0) {
           nextDueAt = Math.min(nextDueAt, item.dueAt);
           continue;
         }
-        await removeItem(id);
+        await pendingStore.removeItem(id);
         // Not awaited: on a first visit the worker is still installing, and the lock must not wait for it.
         if (overdueMs <= MAX_DELAY_MS) showNotification(id, item);
       }
@@ -64,21 +66,14 @@ export function createPush({ clock }) {
     });
   }
 
-  async function dispatchSavedResponses() {
-    for (const [key, response] of await responseStore.runExclusive(({ getEntries }) => getEntries())) {
-      if (await dispatchAction(response))
-        await responseStore.runExclusive(({ removeItem }) => removeItem(key));
-    }
-  }
-
   scheduleChannel.addEventListener('message', deliverDueItems);
   navigator.serviceWorker.addEventListener('message', ({ data }) => {
-    if (data === 'push-response') dispatchSavedResponses();
+    if (data === 'push-response') drainQueue();
     if (data === 'push-open') dispatchOpen();
   });
-  document.addEventListener('visibilitychange', dispatchSavedResponses);
+  document.addEventListener('visibilitychange', drainQueue);
   deliverDueItems();
-  dispatchSavedResponses();
+  drainQueue();
 
   return {
     onAction,
@@ -86,13 +81,13 @@ export function createPush({ clock }) {
 
     async schedule(id, fireAt, payload) {
       const dueAt = Math.max(fireAt, clock.getNow());
-      await pendingStore.runExclusive(({ setItem }) => setItem(id, { fireAt, dueAt, payload }));
+      await runExclusive(() => pendingStore.setItem(id, { fireAt, dueAt, payload }));
       scheduleChannel.postMessage(id);
       await deliverDueItems();
     },
 
     async cancel(id) {
-      await pendingStore.runExclusive(({ removeItem }) => removeItem(id));
+      await runExclusive(() => pendingStore.removeItem(id));
       const registration = await navigator.serviceWorker.getRegistration();
       for (const notification of (await registration?.getNotifications({ tag: id })) ?? [])
         notification.close();

@@ -8,17 +8,37 @@ export function getResponseId({ actionId, data }) {
   return `${data.deliveryId}:${actionId}`;
 }
 
-/** Routes notification taps to the app. Every `Push` adapter exposes its `onAction` and `onOpen`. */
-export function createResponseDispatcher() {
+/**
+ * Routes notification taps to the app. Every `Push` adapter exposes its `onAction` and `onOpen`.
+ * `responseQueue` is the platform's durable list of button taps: `getEntries()` resolves with
+ * `[key, { actionId, timestamp, data }]` pairs and `removeItem(key)` deletes one.
+ */
+export function createResponseDispatcher(responseQueue) {
   const openListeners = new Set();
-  let resolveHandler;
-  const handlerPromise = new Promise((resolve) => {
-    resolveHandler = resolve;
+  let actionHandler;
+  let startDraining;
+  let lastDrain = new Promise((resolve) => {
+    startDraining = resolve;
   });
 
+  async function dispatchQueuedResponses() {
+    const entries = await responseQueue.getEntries();
+    entries.sort(([, first], [, second]) => first.timestamp - second.timestamp);
+    for (const [key, response] of entries) await dispatchResponse(key, response).catch(logFailure);
+  }
+
+  async function dispatchResponse(key, response) {
+    const { actionId: type, timestamp, data } = response;
+    const { ownerId, applicationId } = data;
+    await actionHandler({ id: getResponseId(response), type, timestamp, ownerId, applicationId });
+    await responseQueue.removeItem(key);
+  }
+
   return {
-    /** Sets the only action handler. Actions dispatched earlier wait for it. */
-    onAction: resolveHandler,
+    onAction(handler) {
+      actionHandler = handler;
+      startDraining();
+    },
 
     onOpen(listener) {
       openListeners.add(listener);
@@ -27,22 +47,21 @@ export function createResponseDispatcher() {
       };
     },
 
-    /** Resolves with true once the handler has saved `response`, or with false if it must be kept for a retry. */
-    async dispatchAction(response) {
-      const { actionId: type, timestamp, data } = response;
-      const { ownerId, applicationId } = data;
-      const handler = await handlerPromise;
-      try {
-        await handler({ id: getResponseId(response), type, timestamp, ownerId, applicationId });
-        return true;
-      } catch (error) {
-        console.warn(`Notification action "${type}" was not saved and stays queued.`, error);
-        return false;
-      }
+    /**
+     * Passes each queued tap to the action handler, oldest first, and removes it once the handler resolves.
+     * Drains run one at a time, wait for `onAction` and never reject.
+     */
+    drainQueue() {
+      lastDrain = lastDrain.then(dispatchQueuedResponses).catch(logFailure);
+      return lastDrain;
     },
 
     dispatchOpen() {
       for (const listener of openListeners) listener();
     },
   };
+}
+
+function logFailure(error) {
+  console.warn('A notification action was not saved and stays queued.', error);
 }

@@ -1,0 +1,71 @@
+const { readFile, writeFile } = require('node:fs/promises');
+const path = require('node:path');
+const {
+  CodeGenerator,
+  withAppDelegate,
+  withDangerousMod,
+  withEntitlementsPlist,
+  withPlugins,
+} = require('expo/config-plugins');
+
+/** Inserts `lines` above the first line that matches `anchor`, replacing an earlier insertion. Throws without a match. */
+function insertLines(source, { tag, anchor, lines }) {
+  return CodeGenerator.mergeContents({
+    src: source,
+    newSrc: lines.join('\n'),
+    tag,
+    anchor,
+    offset: 0,
+    comment: '//',
+  }).contents;
+}
+
+/** iOS delivers the tap that launched the app only to a delegate that is set before launching finishes. */
+function withNotificationDelegates(config) {
+  return withAppDelegate(config, (modConfig) => {
+    const insertions = [
+      {
+        tag: 'notification-imports',
+        anchor: /^import React$/,
+        lines: ['internal import NotificationResponses'],
+      },
+      {
+        tag: 'notification-delegates',
+        anchor: /let delegate = ReactNativeDelegate\(\)/,
+        lines: [
+          '    RNNotifications.startMonitorNotifications()',
+          '    RNNotifications.addNativeDelegate(NotificationResponseQueue.shared)',
+        ],
+      },
+    ];
+    modConfig.modResults.contents = insertions.reduce(insertLines, modConfig.modResults.contents);
+    return modConfig;
+  });
+}
+
+/** The library's pod defines no Swift module. */
+function withBridgingHeaderImport(config) {
+  return withDangerousMod(config, [
+    'ios',
+    async (modConfig) => {
+      const { platformProjectRoot, projectName } = modConfig.modRequest;
+      const headerPath = path.join(platformProjectRoot, projectName, `${projectName}-Bridging-Header.h`);
+      const insertion = { tag: 'notification-header', anchor: /^/, lines: ['#import "RNNotifications.h"'] };
+      await writeFile(headerPath, insertLines(await readFile(headerPath, 'utf8'), insertion));
+      return modConfig;
+    },
+  ]);
+}
+
+/** Other plugins add the remote push entitlement. Every notification here is local. */
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
+/** Installs react-native-notifications, which has no config plugin, and modules/notification-responses. */
+module.exports = function withIosNotifications(config) {
+  return withPlugins(config, [withNotificationDelegates, withBridgingHeaderImport, withoutPushEntitlement]);
+};
