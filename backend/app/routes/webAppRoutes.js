@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import fastifyStatic from '@fastify/static';
+import { ApiError } from '../errors.js';
+
+const CONTENT_HASHED_DIRECTORIES = ['_expo', 'assets'];
+
+function isPageRequest({ method, headers }) {
+  return (method === 'GET' || method === 'HEAD') && headers.accept?.includes('text/html');
+}
+
+/** Serves the web build, with index.html for the paths that the single-page app resolves itself. */
+export async function webAppRoutes(app, { staticDirectory }) {
+  const hasWebBuild = staticDirectory !== undefined && existsSync(staticDirectory);
+
+  app.setNotFoundHandler((request, reply) => {
+    if (hasWebBuild && isPageRequest(request)) return reply.sendFile('index.html');
+    throw new ApiError('not_found', 'No route or file matches this method and path.');
+  });
+
+  if (!hasWebBuild) {
+    app.log.info('No web build found, so only the API is served. Run "npm run build" to create it.');
+    return;
+  }
+  await app.register(fastifyStatic, {
+    root: staticDirectory,
+    preCompressed: true,
+    setHeaders(reply, filePath) {
+      const [directory] = path.relative(staticDirectory, filePath).split(path.sep);
+      const isImmutable = CONTENT_HASHED_DIRECTORIES.includes(directory);
+      reply.header('cache-control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
+  });
+}
