@@ -6,15 +6,20 @@ import { buildNotificationData, createResponseDispatcher } from './responseDispa
 const MAX_TIMEOUT_MS = 15_000;
 /** An item this overdue came due with no tab running. It is dropped: it could now fall in quiet hours. */
 const MAX_DELAY_MS = 5 * 60_000;
+/** Tabs that react to one state change each schedule the same item, within this time of each other. */
+const DUPLICATE_WINDOW_MS = 5000;
 
 const PERMISSION_STATUSES = { granted: 'granted', denied: 'denied', default: 'undetermined' };
 
-async function showNotification(id, { fireAt, payload }) {
+async function showNotification(registration, id, { fireAt, payload }) {
   if (Notification.permission !== 'granted') return;
+  const [shownNotification] = await registration.getNotifications({ tag: id });
+  if (shownNotification && Math.abs(shownNotification.timestamp - fireAt) < DUPLICATE_WINDOW_MS) return;
+
   const { actions } = NOTIFICATION_CATEGORIES[payload.category];
-  const registration = await navigator.serviceWorker.ready;
   await registration.showNotification(payload.title, {
     tag: id,
+    timestamp: fireAt,
     renotify: true,
     requireInteraction: actions.length > 0,
     body: payload.body,
@@ -49,8 +54,10 @@ export function createPush({ clock }) {
     else timeoutId = setTimeout(() => deliverAt(dueAt), Math.min(delayMs, MAX_TIMEOUT_MS));
   }
 
-  function deliverDueItems() {
-    return runExclusive(async () => {
+  async function deliverDueItems() {
+    // On a first visit this waits for the worker to install, so it must not hold the lock.
+    const registration = await navigator.serviceWorker.ready;
+    await runExclusive(async () => {
       let nextDueAt = Infinity;
       for (const [id, item] of await pendingStore.getEntries()) {
         const overdueMs = clock.getNow() - item.dueAt;
@@ -59,8 +66,7 @@ export function createPush({ clock }) {
           continue;
         }
         await pendingStore.removeItem(id);
-        // Not awaited: on a first visit the worker is still installing, and the lock must not wait for it.
-        if (overdueMs <= MAX_DELAY_MS) showNotification(id, item);
+        if (overdueMs <= MAX_DELAY_MS) await showNotification(registration, id, item);
       }
       deliverAt(nextDueAt);
     });
@@ -72,8 +78,8 @@ export function createPush({ clock }) {
     if (data === 'push-open') dispatchOpen();
   });
   document.addEventListener('visibilitychange', drainQueue);
-  deliverDueItems();
-  drainQueue();
+  // A tap made with no tab open may cancel an item that is now due.
+  drainQueue().then(deliverDueItems);
 
   return {
     onAction,
@@ -83,7 +89,7 @@ export function createPush({ clock }) {
       const dueAt = Math.max(fireAt, clock.getNow());
       await runExclusive(() => pendingStore.setItem(id, { fireAt, dueAt, payload }));
       scheduleChannel.postMessage(id);
-      await deliverDueItems();
+      deliverDueItems();
     },
 
     async cancel(id) {

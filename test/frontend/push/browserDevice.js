@@ -38,7 +38,11 @@ export function createBrowserDevice({ clock, ...permissionOptions }) {
   const registration = {
     showNotification: async (title, options) =>
       center.add({ id: options.tag, fireAt: clock.getNow(), title, ...options }),
-    getNotifications: async ({ tag }) => [{ close: () => center.removeDelivered(tag) }],
+    getNotifications: async ({ tag }) =>
+      center
+        .getDelivered()
+        .filter(({ id }) => id === tag)
+        .map((item) => ({ ...item, close: () => center.removeDelivered(tag) })),
   };
   let clients = [];
   let clickListener;

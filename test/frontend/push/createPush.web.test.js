@@ -28,6 +28,16 @@ test.each([
   },
 );
 
+test('shows an item once when it is scheduled again just after its delivery, as by a second tab', async () => {
+  const device = createBrowserDevice({ clock });
+  const push = launchPush(device);
+  await push.schedule('alert', START_TIME, { ...REMINDER, title: 'First tab' });
+  await jest.advanceTimersByTimeAsync(20);
+  await push.schedule('alert', clock.getNow(), { ...REMINDER, title: 'Second tab' });
+  await advanceMinutes(1);
+  expect(device.center.getDelivered()).toMatchObject([{ title: 'First tab' }]);
+});
+
 test.each([
   ['Notification', globalThis],
   ['serviceWorker', navigator],
