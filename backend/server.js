@@ -1,5 +1,6 @@
 // Production entry point.
 import { fileURLToPath } from 'node:url';
+import { createApp } from './app/createApp.js';
 import { exitWithError } from './app/errors.js';
 import { createAdapters } from './app/services/createAdapters.js';
 import { loadEnvironment, parseSettings } from './app/settings.js';
@@ -7,11 +8,12 @@ import { startServer } from './app/startServer.js';
 
 try {
   const settings = parseSettings(loadEnvironment());
-  await startServer({
+  const app = await createApp({
     settings,
     adapters: createAdapters(settings),
     staticDirectory: fileURLToPath(new URL('../frontend/dist', import.meta.url)),
   });
+  await startServer(app, settings);
 } catch (error) {
   exitWithError(error);
 }

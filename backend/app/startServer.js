@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@noonring/core';
-import { createApp } from './createApp.js';
 import { CommandError } from './errors.js';
 import { prepareDatabase } from './prepareDatabase.js';
 import { readGeoNamesCities } from './services/cities/geoNames.js';
@@ -24,11 +23,8 @@ async function drainRequests(app) {
   process.exit(0);
 }
 
-/** Prepares the database, then serves `createApp(options)` until SIGTERM or SIGINT. */
-export async function startServer(options) {
-  const { DATABASE_URL, HOST, PORT } = options.settings;
-  const app = await createApp(options);
-  await app.ready();
+/** Prepares the database, then serves `app` until SIGTERM or SIGINT. */
+export async function startServer(app, { DATABASE_URL, HOST, PORT }) {
   await prepareDatabase({
     url: DATABASE_URL,
     cities: readGeoNamesCities(),
