@@ -19,8 +19,9 @@ async function findMatches(database, namesQuery, values) {
   return rows;
 }
 
-export function findCitiesByNames(database, names) {
-  return findMatches(database, 'SELECT * FROM city_names WHERE name = ANY($1)', [names]);
+export function findCitiesByNames(database, names, limit = null) {
+  const namesQuery = 'SELECT * FROM city_names WHERE name = ANY($1) ORDER BY weight DESC LIMIT $2';
+  return findMatches(database, namesQuery, [names, limit]);
 }
 
 export function findCitiesByPrefix(database, prefix, { isProminentOnly, limit }) {
@@ -65,18 +66,17 @@ export async function lockCityImport(transaction) {
   return { isImported: rowCount > 0 };
 }
 
-export async function insertCities(transaction, cities, names) {
+export async function insertCities(transaction, { cities, searchKeys }) {
   await transaction.query(
-    `INSERT INTO cities
-     SELECT * FROM json_to_recordset($1) AS city(
-       id int, name text, "regionCode" text, region text, "countryCode" text,
-       lat float8, lon float8, population int, "timeZone" text, "isSettlement" boolean
-     )`,
-    [JSON.stringify(cities)],
-  );
-  await transaction.query(
-    'INSERT INTO city_names SELECT * FROM unnest($1::text[], $2::int[], $3::real[])',
-    toColumnArrays(names, ['name', 'cityId', 'weight']),
+    `WITH inserted_cities AS (
+       INSERT INTO cities
+       SELECT * FROM json_to_recordset($1) AS city(
+         id int, name text, "regionCode" text, region text, "countryCode" text,
+         lat float8, lon float8, population int, "timeZone" text, "isSettlement" boolean
+       )
+     )
+     INSERT INTO city_names SELECT * FROM unnest($2::text[], $3::int[], $4::real[])`,
+    [JSON.stringify(cities), ...toColumnArrays(searchKeys, ['name', 'cityId', 'weight'])],
   );
 }
 

@@ -3,13 +3,16 @@ import { ApiError } from '../../errors.js';
 import { findCitiesByNames, findCitiesByPrefix, findCitiesBySimilarity } from '../../models/cityModel.js';
 import { foldName } from './foldName.js';
 import { getCountryName, getQualifiers } from './qualifiers.js';
+import { getAreaKey } from './searchKeys.js';
 
 const SUGGESTION_COUNT = 8;
 // Several spellings of one city can match, so more rows are read than suggested.
 const CANDIDATE_COUNT = 60;
 const EXACT_MATCH_FACTOR = 10;
 const RESERVED_EXACT_MATCH_COUNT = 2;
+const ALTERNATE_PREFIX_FACTOR = 1 / 10;
 const TYPO_FACTOR = 1 / 20;
+const MAX_TYPO_SPLIT_COUNT = 3;
 const TYPO_LENGTH_RANGE = { min: 4, max: 24 };
 const TYPO_ALPHABET = [...'abcdefghijklmnopqrstuvwxyz '];
 
@@ -41,8 +44,8 @@ function hasQualifierPrefix(city, prefix) {
   return prefix === '' || getQualifiers(city).some((qualifier) => qualifier.startsWith(prefix));
 }
 
-function scaleWeights(matches, factor) {
-  return matches.map((match) => ({ ...match, weight: match.weight * factor }));
+function scaleWeight(match, factor) {
+  return { ...match, weight: match.weight * factor };
 }
 
 function sortByWeight(matches) {
@@ -75,18 +78,41 @@ export function createCitySearchService({ database }) {
     const findMatches = (isProminentOnly) =>
       findCitiesByPrefix(database, prefix, { isProminentOnly, limit: CANDIDATE_COUNT });
     const prominentMatches = removeDuplicates(await findMatches(true));
-    return prominentMatches.length >= SUGGESTION_COUNT ? prominentMatches : findMatches(false);
+    const matches = prominentMatches.length >= SUGGESTION_COUNT ? prominentMatches : await findMatches(false);
+    // A suggestion whose displayed name does not start with the text looks like a mistake.
+    return matches.map((city) =>
+      foldName(city.name).startsWith(prefix) ? city : scaleWeight(city, ALTERNATE_PREFIX_FACTOR),
+    );
+  }
+
+  /** "Bali" and "Portugal" list their large cities. "Lisbon", also a region, means the city in it. */
+  async function findAreaMatches(foldedText, bestExactMatch) {
+    const matches = await findCitiesByNames(database, [getAreaKey(foldedText)], SUGGESTION_COUNT);
+    if (matches.some(({ id }) => id === bestExactMatch?.id)) return [];
+    return matches.map((city) => ({
+      ...city,
+      weight: Math.min(city.weight, bestExactMatch?.weight ?? Infinity),
+    }));
   }
 
   /** Tries the longest possible name first and stops at the first that has matches. */
   async function findTypoMatches(foldedText) {
-    for (const [name, qualifier] of [...splitQualifiers(foldedText)].reverse().slice(0, 3)) {
+    for (const [name, qualifier] of [...splitQualifiers(foldedText)]
+      .reverse()
+      .slice(0, MAX_TYPO_SPLIT_COUNT)) {
       if (name.length < TYPO_LENGTH_RANGE.min || name.length > TYPO_LENGTH_RANGE.max) continue;
       const candidates = await findCitiesByNames(database, getSingleEdits(name));
       const matches = candidates.filter((city) => hasQualifierPrefix(city, qualifier));
-      if (matches.length > 0) return scaleWeights(matches, TYPO_FACTOR);
+      if (matches.length > 0) return matches.map((city) => scaleWeight(city, TYPO_FACTOR));
     }
     return [];
+  }
+
+  /** A misspelling of a large city can equal an alternate name of some small one. */
+  async function isLikelyTypo({ name, matchedName, population }) {
+    if (foldName(name) === matchedName) return false;
+    const [neighbor] = await findCitiesByNames(database, getSingleEdits(matchedName), 1);
+    return neighbor?.weight * TYPO_FACTOR > population + 1;
   }
 
   /** Returns the city that `text` names exactly. It never guesses: a misspelt name is `city_not_found`. */
@@ -94,22 +120,27 @@ export function createCitySearchService({ database }) {
     const city = (await findNameMatches(foldName(text))).find(
       (match) => match.qualifier === '' || getQualifiers(match).includes(match.qualifier),
     );
-    if (!city) throw new ApiError('city_not_found', 'city: No match. GET /cities?query= lists suggestions.');
-    return city;
+    if (city && !(await isLikelyTypo(city))) return city;
+    throw new ApiError('city_not_found', 'city: No match. GET /cities?query= lists suggestions.');
   }
 
   async function rankCities(foldedText) {
     const nameMatches = (await findNameMatches(foldedText)).filter((city) =>
       hasQualifierPrefix(city, city.qualifier),
     );
-    const exactMatches = removeDuplicates(scaleWeights(nameMatches, EXACT_MATCH_FACTOR));
-    const matches = removeDuplicates(
-      sortByWeight([...exactMatches, ...(await findPrefixMatches(foldedText))]),
-    );
+    const exactMatches = removeDuplicates(nameMatches).map((city) => scaleWeight(city, EXACT_MATCH_FACTOR));
+    const otherMatches = await Promise.all([
+      findPrefixMatches(foldedText),
+      findAreaMatches(foldedText, exactMatches[0]),
+    ]);
+    const matches = removeDuplicates(sortByWeight([...exactMatches, ...otherMatches.flat()]));
     if (matches.length >= SUGGESTION_COUNT) {
       // A village typed in full stays listed even if its name starts many larger ones.
-      const reservedMatches = exactMatches.slice(0, RESERVED_EXACT_MATCH_COUNT);
-      return sortByWeight(removeDuplicates([...reservedMatches, ...matches]).slice(0, SUGGESTION_COUNT));
+      return matches.toSpliced(
+        SUGGESTION_COUNT - RESERVED_EXACT_MATCH_COUNT,
+        0,
+        ...exactMatches.slice(0, RESERVED_EXACT_MATCH_COUNT),
+      );
     }
     // A correction is listed only if it is far better known than what the text already matches.
     const bestWeight = matches[0]?.weight ?? 0;

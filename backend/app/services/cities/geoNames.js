@@ -28,6 +28,7 @@ export async function* readGeoNamesCities() {
       lon: Number(lon),
       population: Math.max(0, Number(population)),
       timeZone,
+      isCapital: featureCode === 'PPLC',
       isSettlement: !NON_SETTLEMENT_CODES.includes(featureCode),
     };
   }

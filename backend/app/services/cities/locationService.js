@@ -12,6 +12,7 @@ const CANDIDATE_COUNT = 25;
 // tz-lookup's borders are simplified by several kilometres, so a settlement this close is more reliable.
 const TIME_ZONE_DISTANCE_KM = 10;
 const URBAN_POPULATION_PER_KM2 = 4000;
+const PARENT_POPULATION_RATIO = 8;
 const LOOKUP_TIMEOUT_MS = 2 * SECOND_MS;
 const MAX_CACHE_ENTRIES = 20_000;
 
@@ -21,8 +22,8 @@ function findMinimum(items, getValue) {
 
 /**
  * Returns the settlement that a person at `coordinates` would say they are in. GeoNames lists many urban
- * districts as settlements, so each is modelled as a disc sized by its population, and the largest disc
- * that covers the point wins. The nearest such disc fixes the region, which keeps Hoboken out of New York.
+ * districts as settlements, so each is modelled as a disc sized by its population. The nearest disc that
+ * covers the point wins, unless a far larger city of the same region covers it too.
  */
 function selectSettlement(settlements, coordinates) {
   const candidates = settlements
@@ -35,12 +36,13 @@ function selectSettlement(settlements, coordinates) {
   const covering = candidates.filter(({ distanceKm, radiusKm }) => distanceKm <= radiusKm);
   const nearest = findMinimum(covering, ({ distanceKm }) => distanceKm);
   if (!nearest) return findMinimum(candidates, ({ distanceKm, radiusKm }) => distanceKm - radiusKm);
-  return findMinimum(
-    covering.filter(
-      (city) => city.countryCode === nearest.countryCode && city.regionCode === nearest.regionCode,
-    ),
-    ({ population }) => -population,
+  const parentCities = covering.filter(
+    ({ countryCode, regionCode, population }) =>
+      countryCode === nearest.countryCode &&
+      regionCode === nearest.regionCode &&
+      population >= nearest.population * PARENT_POPULATION_RATIO,
   );
+  return findMinimum(parentCities, ({ population }) => -population) ?? nearest;
 }
 
 function toLocation(coordinates, settlement) {
