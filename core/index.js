@@ -15,6 +15,7 @@ export * from './schemas/session.js';
 export * from './schemas/snapshot.js';
 export * from './schemas/sunscreen.js';
 export * from './schemas/uvQuery.js';
+export * from './session/commands.js';
 export * from './session/events.js';
 export * from './session/ring.js';
 export * from './session/status.js';

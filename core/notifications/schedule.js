@@ -15,7 +15,7 @@ export function buildNotificationSchedule(state, now) {
 
 /**
  * Compares `schedule` with `notificationLog`, which maps each id handed to Push to its `fireAt`.
- * Returns the items to hand to Push, the ids to cancel and the log that results.
+ * Returns the ids to cancel first, the items to hand to Push, and the log that results.
  */
 export function diffNotificationSchedule(schedule, notificationLog, now) {
   const nextLog = Object.fromEntries(
@@ -31,6 +31,7 @@ export function diffNotificationSchedule(schedule, notificationLog, now) {
     if (isPending) pendingItems.push(item);
     if (isPending || hasFired) nextLog[item.id] = item.fireAt;
   }
-  const cancelledIds = Object.keys(notificationLog).filter((id) => !(id in nextLog));
+  // Cancelling a moved id also removes its delivered predecessor from the tray.
+  const cancelledIds = Object.keys(notificationLog).filter((id) => nextLog[id] !== notificationLog[id]);
   return { pendingItems, cancelledIds, nextLog };
 }

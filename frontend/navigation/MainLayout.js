@@ -1,0 +1,40 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StillOutsideSheet } from '../screens/Today/StillOutsideSheet';
+import { useActions, useAppState } from '../stores/hooks';
+import { useLayout } from '../styles/useLayout';
+import { Sidebar } from './Sidebar';
+import { isTab, openTab } from './tabs';
+
+/** Opens Sign-in when a 401 drops the token. It stays skippable, and a later launch does not reopen it. */
+function useSignInOnExpiry(navigation) {
+  const isExpired = useAppState(({ account }) => account?.token === null);
+  const wasExpired = useRef(isExpired);
+  useEffect(() => {
+    if (isExpired && !wasExpired.current) navigation.navigate('SignIn');
+    wasExpired.current = isExpired;
+  }, [isExpired, navigation]);
+}
+
+/** Surrounds the stack once onboarding is done. */
+export function MainLayout({ state, navigation, children }) {
+  const { isWide } = useLayout();
+  const { onNotificationOpen } = useActions();
+  const routeNames = state.routes.slice(0, state.index + 1).map(({ name }) => name);
+
+  useSignInOnExpiry(navigation);
+  useEffect(() => onNotificationOpen(() => openTab(navigation, 'Today')), [navigation, onNotificationOpen]);
+
+  return (
+    <View style={styles.layout}>
+      {isWide && routeNames.at(-1) !== 'SignIn' && <Sidebar navigation={navigation} selectedTab={routeNames.findLast(isTab)} />}
+      <View style={styles.stack}>{children}</View>
+      <StillOutsideSheet isSuppressed={!isTab(routeNames.at(-1))} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1, flexDirection: 'row' },
+  stack: { flex: 1 },
+});

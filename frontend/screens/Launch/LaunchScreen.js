@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { Gradient } from '../../components/Gradient';
+import { Logo } from '../../components/Logo';
+import { useActions, useAppState } from '../../stores/hooks';
+
+/** Continues the splash screen until the fonts and the stored state have loaded. */
+export function LaunchScreen() {
+  const { resumeApp } = useActions();
+  const hasFailed = useAppState(({ loadStatus }) => loadStatus === 'failed');
+  return (
+    <Gradient role="main" style={styles.screen}>
+      {hasFailed ? (
+        <EmptyState
+          icon="file-tray-outline"
+          title="Couldn’t open your data"
+          message="Noonring needs storage on this device. Check that it isn’t blocked or full."
+          action={{ label: 'Try again', onPress: resumeApp }}
+        />
+      ) : (
+        <Logo size={112} />
+      )}
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

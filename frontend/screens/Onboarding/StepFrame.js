@@ -1,0 +1,62 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/Button';
+import { Gradient } from '../../components/Gradient';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { Text } from '../../components/Text';
+import { palette } from '../../styles/palette';
+import { gradientTheme } from '../../styles/theme';
+
+const STEP_COUNT = 5;
+
+/** Light text sits on the dark gradient. Only the footer's buttons reach the mint end. */
+export function StepFrame({ stepIndex, onBack, illustration, title, message, footer, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <ScreenFrame hasDarkTop style={[styles.frame, { paddingTop: insets.top }]}>
+      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+        <Gradient name="onboarding" style={styles.top}>
+          <View style={styles.column}>
+            <View aria-hidden style={styles.progress}>
+              {Array.from({ length: STEP_COUNT }, (_, index) => (
+                <View key={index} style={[styles.segment, index <= stepIndex && styles.completedSegment]} />
+              ))}
+            </View>
+            {stepIndex > 0 && (
+              <View style={styles.navigation}>
+                <IconButton label="Back" icon="chevron-back" size={20} onPress={onBack} />
+                <Text variant="caption" tone="textSecondary">
+                  Step {stepIndex + 1} of {STEP_COUNT}
+                </Text>
+              </View>
+            )}
+            {illustration}
+            <Text variant="title" headingLevel={1}>
+              {title}
+            </Text>
+            <Text tone="textSecondary" style={styles.message}>
+              {message}
+            </Text>
+            {children}
+          </View>
+        </Gradient>
+        <Gradient name="onboardingFooter" style={[styles.footer, { paddingBottom: insets.bottom + 24 }]}>
+          <View style={styles.column}>{footer}</View>
+        </Gradient>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { backgroundColor: palette.navy },
+  scrollContent: { flexGrow: 1 },
+  top: { paddingTop: 24 },
+  column: { width: '100%', maxWidth: 520, alignSelf: 'center', gap: 10, paddingHorizontal: 20 },
+  progress: { flexDirection: 'row', gap: 8 },
+  segment: { flex: 1, height: 5, borderRadius: 3, backgroundColor: gradientTheme.border },
+  completedSegment: { backgroundColor: gradientTheme.primary },
+  navigation: { flexDirection: 'row', alignItems: 'center', marginLeft: -14, marginVertical: -6 },
+  message: { marginTop: -4, marginBottom: 6 },
+  footer: { flexGrow: 1, justifyContent: 'flex-end', marginTop: -1, paddingTop: 28, zIndex: -1 },
+});

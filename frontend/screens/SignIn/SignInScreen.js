@@ -1,0 +1,16 @@
+import { useAppState } from '../../stores/hooks';
+import { openTab } from '../../navigation/tabs';
+import { selectOnboardingStep } from '../../stores/selectors';
+import { SignInView } from './SignInView';
+
+export function SignInScreen({ navigation }) {
+  const isOnboarded = useAppState((state) => selectOnboardingStep(state) === 'done');
+
+  // Signing in can replace the profile, and with it the set of routes.
+  function handleSignedIn() {
+    if (navigation.getState().routeNames.includes('Today')) openTab(navigation, 'Today');
+    else navigation.reset({ routes: [{ name: 'Onboarding' }] });
+  }
+
+  return <SignInView skipLabel={isOnboarded ? 'Skip for now' : 'Back to setup'} onSkip={navigation.goBack} onDone={handleSignedIn} />;
+}

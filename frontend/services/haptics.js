@@ -1,0 +1,5 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+export function createHaptics() {
+  return { notifySuccess: () => notificationAsync(NotificationFeedbackType.Success) };
+}

@@ -1,0 +1,71 @@
+import { DEVICE_RECORDS, getRecordKey } from './persistence/records';
+
+export function createAccountActions({ store, services, repository, actions }) {
+  const { api, identity } = services;
+
+  /**
+   * Calls `sendRequest(token, ...parameters)`. Rejects if the account changed meanwhile, so that the
+   * response is discarded. A 401 drops the token and keeps the account's data.
+   */
+  async function sendAuthorized(sendRequest, ...parameters) {
+    const { account, ownerId } = store.getState();
+    const token = account?.token ?? null;
+    let response;
+    try {
+      response = await sendRequest(token, ...parameters);
+    } catch (error) {
+      if (error.status === 401 && token !== null && store.getState().account?.token === token) {
+        actions.saveRecords({ account: { ...account, token: null } });
+      }
+      throw error;
+    }
+    if (ownerId !== store.getState().ownerId)
+      throw new Error('ownerId changed while the request was in flight.');
+    return response;
+  }
+
+  async function completeSignIn({ userId, email = null, token }) {
+    const { account } = store.getState();
+    if (account && account.userId !== userId) actions.endSession();
+    await actions.switchAccount({ userId, email, token });
+    await Promise.all([actions.syncAccount(), actions.refreshEntitlement()]);
+  }
+
+  /** Resolves to false when the user cancels at the provider. */
+  async function signInWithProvider(provider) {
+    const credential = await identity.requestIdToken(provider);
+    if (credential) await completeSignIn(await api.auth.verifyIdToken({ provider, ...credential }));
+    return Boolean(credential);
+  }
+
+  async function leaveAccount() {
+    actions.endSession();
+    await actions.switchAccount(null);
+    await actions.saveRecords({ onboarding: DEVICE_RECORDS.onboarding.defaultValue });
+  }
+
+  async function signOut() {
+    const { token } = store.getState().account;
+    await leaveAccount();
+    // Sign-out works offline. A token that could not be revoked is no longer on the device.
+    if (token) api.auth.revokeToken(token).catch(() => {});
+  }
+
+  /** Rejects, with nothing changed, unless the backend has deleted the account. */
+  async function deleteAccount() {
+    const { ownerId } = store.getState();
+    await sendAuthorized(api.auth.deleteAccount);
+    await leaveAccount();
+    await repository.removeRecords(getRecordKey(ownerId, ''));
+  }
+
+  return {
+    sendAuthorized,
+    signInWithProvider,
+    signOut,
+    deleteAccount,
+    listIdentityProviders: () => identity.providers,
+    requestSignInCode: (email) => api.auth.requestCode(email),
+    signInWithCode: async (email, code) => completeSignIn(await api.auth.verifyCode(email, code)),
+  };
+}

@@ -1,0 +1,3 @@
+export function createCompanionActions() {
+  return { connectCompanions: () => {}, publishTimeline: async () => {} };
+}

@@ -1,0 +1,28 @@
+import { getNextUpdatedAt, PROFILE_DEFAULTS, profileSchema } from '@noonring/core';
+import * as v from 'valibot';
+
+export function createProfileActions({ store, services, actions }) {
+  function saveProfile(buildChanges) {
+    const { profile, account } = store.getState();
+    const updatedAt = getNextUpdatedAt(profile, services.clock.getNow());
+    const fields = {
+      ...PROFILE_DEFAULTS,
+      ...profile,
+      ...buildChanges(updatedAt),
+      userId: account?.userId,
+      updatedAt,
+    };
+    actions.saveRecords({ profile: v.parse(profileSchema, fields) });
+    actions.syncAccount();
+  }
+
+  return {
+    updateProfile: (changes) => saveProfile(() => changes),
+    /** Equal `onboardedAt` and `updatedAt` mark the profile as fresh from onboarding. */
+    saveOnboardingProfile: (fields) => saveProfile((updatedAt) => ({ ...fields, onboardedAt: updatedAt })),
+    updateOnboarding: (changes) =>
+      actions.saveRecords({ onboarding: { ...store.getState().onboarding, ...changes } }),
+    updatePreferences: (changes) =>
+      actions.saveRecords({ preferences: { ...store.getState().preferences, ...changes } }),
+  };
+}
