@@ -1,5 +1,47 @@
-import { Text } from 'react-native';
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { StorageNotice } from './components/StorageNotice';
+import { ToastHost } from './components/toast';
+import { AppNavigator } from './navigation/AppNavigator';
+import { LaunchScreen } from './screens/Launch/LaunchScreen';
+import { AppStoreContext, useAppState } from './stores/hooks';
+import { getSchemeTheme, SchemeThemeContext } from './styles/theme';
 
-export default function App() {
-  return <Text>Noonring</Text>;
+const FONTS = { Figtree_400Regular, Figtree_600SemiBold, Figtree_800ExtraBold, ...Ionicons.font };
+
+function AppContent() {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const isLoaded = useAppState(({ loadStatus }) => loadStatus === 'loaded');
+  const [hasRecovered, setHasRecovered] = useState(false);
+  if (!isLoaded || !(areFontsLoaded || fontError)) return <LaunchScreen />;
+
+  return (
+    <ErrorBoundary onRecover={() => setHasRecovered(true)}>
+      <AppNavigator ignoresInitialUrl={hasRecovered} />
+      <StorageNotice />
+      <ToastHost />
+    </ErrorBoundary>
+  );
+}
+
+/** `appStore` comes from `createAppStore`. `children` render below the app, inside its providers. */
+export function App({ appStore, children }) {
+  const theme = getSchemeTheme(useColorScheme());
+  return (
+    <AppStoreContext value={appStore}>
+      <SchemeThemeContext value={theme}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <AppContent />
+          {children}
+        </SafeAreaProvider>
+      </SchemeThemeContext>
+    </AppStoreContext>
+  );
 }

@@ -20,12 +20,26 @@ export function ActiveSunscreenNotice() {
 
   return (
     <>
-      <Banner isNeutral icon="lock-closed-outline" message="Without Plus, one sunscreen is active and the rest are kept." action={{ label: 'Choose', onPress: () => setIsOpen(true) }} />
+      <Banner
+        isNeutral
+        icon="lock-closed-outline"
+        message="Without Plus, one sunscreen is active and the rest are kept."
+        action={{ label: 'Choose', onPress: () => setIsOpen(true) }}
+      />
       {isOpen && (
-        <Sheet title="Which stays active?" message="You can change this at any time." onClose={() => setIsOpen(false)}>
+        <Sheet
+          title="Which stays active?"
+          message="You can change this at any time."
+          onClose={() => setIsOpen(false)}
+        >
           <View role="radiogroup" aria-label="Active sunscreen" style={styles.list}>
             {sunscreens.map(({ isReadOnly, ...sunscreen }) => (
-              <SunscreenCard key={sunscreen.id} sunscreen={sunscreen} isSelected={!isReadOnly} onPress={() => handleSelect(sunscreen.id)} />
+              <SunscreenCard
+                key={sunscreen.id}
+                sunscreen={sunscreen}
+                isSelected={!isReadOnly}
+                onPress={() => handleSelect(sunscreen.id)}
+              />
             ))}
           </View>
         </Sheet>

@@ -12,7 +12,11 @@ export const ACTIVITY_ICONS = {
   everyday: 'walk-outline',
 };
 
-const OPTIONS = ACTIVITIES.map((value) => ({ value, label: getActivityLabel(value), icon: ACTIVITY_ICONS[value] }));
+const OPTIONS = ACTIVITIES.map((value) => ({
+  value,
+  label: getActivityLabel(value),
+  icon: ACTIVITY_ICONS[value],
+}));
 
 export function ActivityPicker(props) {
   return <ChipGroup label="Activity" options={OPTIONS} {...props} />;

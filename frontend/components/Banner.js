@@ -9,7 +9,10 @@ import { Text } from './Text';
 export function Banner({ icon = 'alert-circle-outline', message, action, isNeutral }) {
   const theme = useSchemeTheme();
   return (
-    <Card role="status" style={[styles.banner, { backgroundColor: isNeutral ? theme.subtle : theme.warningBackground }]}>
+    <Card
+      role="status"
+      style={[styles.banner, { backgroundColor: isNeutral ? theme.subtle : theme.warningBackground }]}
+    >
       <Icon name={icon} size={20} tone={isNeutral ? 'textSecondary' : 'warning'} />
       <Text variant="caption" style={styles.message}>
         {message}
@@ -20,7 +23,15 @@ export function Banner({ icon = 'alert-circle-outline', message, action, isNeutr
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 0, columnGap: 10, paddingVertical: 2, boxShadow: 'none' },
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 0,
+    columnGap: 10,
+    paddingVertical: 2,
+    boxShadow: 'none',
+  },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 130, paddingVertical: 8 },
   action: { marginLeft: 'auto', marginRight: -10 },
 });

@@ -41,7 +41,11 @@ export function IconButton({ label, icon, size = 24, tone, isBusy, style, ...pro
   const theme = useTheme();
   return (
     <Touchable aria-label={label} aria-busy={isBusy} style={[styles.button, style]} {...props}>
-      {isBusy ? <ActivityIndicator aria-hidden color={theme.text} /> : <Icon name={icon} size={size} tone={tone} />}
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={theme.text} />
+      ) : (
+        <Icon name={icon} size={size} tone={tone} />
+      )}
     </Touchable>
   );
 }

@@ -7,7 +7,10 @@ export function Card({ title, accessory, Container = View, style, children, ...p
   const theme = useSchemeTheme();
   return (
     <SurfaceThemeContext value={null}>
-      <Container style={[styles.card, { backgroundColor: theme.card, boxShadow: theme.shadow }, style]} {...props}>
+      <Container
+        style={[styles.card, { backgroundColor: theme.card, boxShadow: theme.shadow }, style]}
+        {...props}
+      >
         {title && (
           <View style={styles.header}>
             <Text variant="heading" headingLevel={2} style={styles.title}>
@@ -24,6 +27,12 @@ export function Card({ title, accessory, Container = View, style, children, ...p
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, padding: 14, gap: 6 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: 8 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
   title: { flexShrink: 1 },
 });

@@ -74,7 +74,9 @@ export function CitySearch({ onSelect, autoFocus }) {
           ))}
           {results.cities.length === 0 && (
             <Text tone="textSecondary">
-              {isCurrent ? `Nothing found for “${query}”. Check the spelling or try a larger town nearby.` : 'Searching…'}
+              {isCurrent
+                ? `Nothing found for “${query}”. Check the spelling or try a larger town nearby.`
+                : 'Searching…'}
             </Text>
           )}
         </Card>

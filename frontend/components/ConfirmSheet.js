@@ -3,7 +3,15 @@ import { ErrorText } from './ErrorText';
 import { Sheet } from './Sheet';
 
 /** Asks before a destructive action. */
-export function ConfirmSheet({ confirmLabel, cancelLabel = 'Cancel', onConfirm, onClose, isBusy, error, ...props }) {
+export function ConfirmSheet({
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  onClose,
+  isBusy,
+  error,
+  ...props
+}) {
   return (
     <Sheet onClose={onClose} {...props}>
       <ErrorText message={error} />

@@ -15,5 +15,13 @@ export function DeviceLocationButton({ onGranted, onDenied, ...props }) {
     else onDenied();
   }
 
-  return <Button label="Use my location" icon="navigate-outline" isBusy={isBusy} onPress={handlePress} {...props} />;
+  return (
+    <Button
+      label="Use my location"
+      icon="navigate-outline"
+      isBusy={isBusy}
+      onPress={handlePress}
+      {...props}
+    />
+  );
 }

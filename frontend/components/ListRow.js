@@ -45,7 +45,14 @@ export function SwitchRow({ value, onChange, ...props }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 48, paddingVertical: 2 },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 4 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    rowGap: 4,
+  },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   value: { flexShrink: 1 },
   indicator: { pointerEvents: 'none' },

@@ -7,7 +7,13 @@ export function Logo({ size }) {
   const theme = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 112 112">
-      <Path d="M56 7A49 49 0 1 1 7.74 47.49" fill="none" stroke={theme.primary} strokeWidth={14} strokeLinecap="round" />
+      <Path
+        d="M56 7A49 49 0 1 1 7.74 47.49"
+        fill="none"
+        stroke={theme.primary}
+        strokeWidth={14}
+        strokeLinecap="round"
+      />
       <Circle cx={56} cy={56} r={24} fill={palette.amber} />
     </Svg>
   );

@@ -22,12 +22,23 @@ export function ProtectionRing({ ring: { level, label, minutesLeft, percent }, c
   // The text must fit inside the ring, so it follows the ring's size and not the system's text size.
   const getTextProps = (fontSize) => ({
     allowFontScaling: false,
-    style: [styles.text, { fontSize: fontSize * scale, lineHeight: fontSize * scale * (fontSize > 40 ? 1.06 : 1.3) }],
+    style: [
+      styles.text,
+      { fontSize: fontSize * scale, lineHeight: fontSize * scale * (fontSize > 40 ? 1.06 : 1.3) },
+    ],
   });
   const description = minutesLeft > 0 ? `${formatCount(minutesLeft, 'minute')} left, ${percent}%` : caption;
 
   return (
-    <ProgressRing accessible role="img" aria-label={[label, description].filter(Boolean).join(', ')} testID="protection-ring" size={size} percent={percent} color={color}>
+    <ProgressRing
+      accessible
+      role="img"
+      aria-label={[label, description].filter(Boolean).join(', ')}
+      testID="protection-ring"
+      size={size}
+      percent={percent}
+      color={color}
+    >
       {minutesLeft > 0 ? (
         <>
           <View style={styles.status}>

@@ -53,7 +53,11 @@ export function ReminderNotice({ fireAt, hiddenKinds = [] }) {
       message: 'Reminders may arrive late until you allow alarms for Noonring.',
       action: { label: 'Allow', onPress: actions.openAlarmSettings },
     },
-    openTab: { icon: 'browsers-outline', isNeutral: true, message: 'In a browser, reminders arrive only while a Noonring tab is open.' },
+    openTab: {
+      icon: 'browsers-outline',
+      isNeutral: true,
+      message: 'In a browser, reminders arrive only while a Noonring tab is open.',
+    },
   };
   return <Banner icon="notifications-off-outline" {...notices[kind]} />;
 }

@@ -11,7 +11,11 @@ function FocusedStatusBar(props) {
 export function ScreenFrame({ hasDarkTop, style, children }) {
   const theme = useSchemeTheme();
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.frame, { backgroundColor: theme.page }, style]}>
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.frame, { backgroundColor: theme.page }, style]}
+    >
       <FocusedStatusBar style={hasDarkTop || theme.isDark ? 'light' : 'dark'} />
       {children}
     </KeyboardAvoidingView>

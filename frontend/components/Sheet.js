@@ -27,25 +27,50 @@ export function Sheet({ title, message, onClose, children }) {
   const [translateY] = useState(() => new Animated.Value(initialOffset));
 
   useEffect(() => {
-    Animated.timing(translateY, SLIDE_ANIMATION).start();
+    if (initialOffset > 0) Animated.timing(translateY, SLIDE_ANIMATION).start();
     useOpenSheetTitle.setState(title);
     return () => useOpenSheetTitle.setState(null);
-  }, [translateY, title]);
+  }, [initialOffset, translateY, title]);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <SurfaceThemeContext value={null}>
-        <View style={[styles.scrim, isWide && styles.wideScrim, { backgroundColor: theme.scrim, paddingTop: insets.top + 16 }]}>
+        <View
+          style={[
+            styles.scrim,
+            isWide && styles.wideScrim,
+            { backgroundColor: theme.scrim, paddingTop: insets.top + 16 },
+          ]}
+        >
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
           <Animated.View
-            style={[styles.panel, isWide && styles.widePanel, { backgroundColor: theme.card, transform: [{ translateY }] }]}
+            style={[
+              styles.panel,
+              isWide && styles.widePanel,
+              { backgroundColor: theme.card, transform: [{ translateY }] },
+            ]}
           >
-            <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 24 }]}>
+            <ScrollView
+              bounces={false}
+              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 24 }]}
+            >
               <View style={styles.header}>
                 <Text variant="title" headingLevel={2} style={styles.title}>
                   {title}
                 </Text>
-                <IconButton label="Close" icon="close" tone="textSecondary" style={styles.close} onPress={onClose} />
+                <IconButton
+                  label="Close"
+                  icon="close"
+                  tone="textSecondary"
+                  style={styles.close}
+                  onPress={onClose}
+                />
               </View>
               {message && (
                 <Text tone="textSecondary" style={styles.message}>
@@ -64,7 +89,12 @@ export function Sheet({ title, message, onClose, children }) {
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', overflow: 'hidden' },
   wideScrim: { justifyContent: 'center', paddingBottom: 16 },
-  panel: { width: '100%', maxHeight: '100%', borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero },
+  panel: {
+    width: '100%',
+    maxHeight: '100%',
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+  },
   widePanel: { maxWidth: 460, borderRadius: radii.hero },
   content: { padding: 20, gap: 10 },
   header: { flexDirection: 'row', alignItems: 'center' },

@@ -13,20 +13,30 @@ export function StackScreen({ title, isModal, footer, scrollProps, children }) {
   return (
     <ScreenFrame style={{ paddingTop: insets.top }}>
       <View style={[styles.column, styles.header]}>
-        {!isModal && <IconButton label="Back" icon="chevron-back" style={styles.back} onPress={navigation.goBack} />}
+        {!isModal && (
+          <IconButton label="Back" icon="chevron-back" style={styles.back} onPress={navigation.goBack} />
+        )}
         <Text variant="title" headingLevel={1} style={styles.title}>
           {title}
         </Text>
-        {isModal && <IconButton label="Close" icon="close" size={28} style={styles.close} onPress={navigation.goBack} />}
+        {isModal && (
+          <IconButton label="Close" icon="close" size={28} style={styles.close} onPress={navigation.goBack} />
+        )}
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.column, styles.content, !footer && { paddingBottom: insets.bottom + 24 }]}
+        contentContainerStyle={[
+          styles.column,
+          styles.content,
+          !footer && { paddingBottom: insets.bottom + 24 },
+        ]}
         {...scrollProps}
       >
         {children}
       </ScrollView>
-      {footer && <View style={[styles.column, styles.footer, { paddingBottom: insets.bottom + 16 }]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.column, styles.footer, { paddingBottom: insets.bottom + 16 }]}>{footer}</View>
+      )}
     </ScreenFrame>
   );
 }

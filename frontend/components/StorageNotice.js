@@ -11,7 +11,16 @@ export function StorageNotice() {
   const { retryWrites } = useActions();
   if (!useAppState(({ hasUnsavedChanges }) => hasUnsavedChanges)) return null;
   return (
-    <View style={[styles.strip, { backgroundColor: theme.warningBackground, borderColor: theme.warning, paddingBottom: insets.bottom }]}>
+    <View
+      style={[
+        styles.strip,
+        {
+          backgroundColor: theme.warningBackground,
+          borderColor: theme.warning,
+          paddingBottom: insets.bottom,
+        },
+      ]}
+    >
       <Banner
         message="Your latest changes aren’t saved. Free some storage before you close Noonring."
         action={{ label: 'Save again', onPress: retryWrites }}

@@ -4,7 +4,11 @@ import { palette } from '../styles/palette';
 import { OptionCard } from './OptionCard';
 import { Text } from './Text';
 
-export function SunscreenCard({ sunscreen: { name, spf, waterResistance, isReadOnly }, trailingIcon, ...props }) {
+export function SunscreenCard({
+  sunscreen: { name, spf, waterResistance, isReadOnly },
+  trailingIcon,
+  ...props
+}) {
   const description = formatWaterResistance(waterResistance) + (isReadOnly ? ' · Read-only' : '');
   return (
     <OptionCard
@@ -25,5 +29,13 @@ export function SunscreenCard({ sunscreen: { name, spf, waterResistance, isReadO
 }
 
 const styles = StyleSheet.create({
-  badge: { minWidth: 48, minHeight: 48, padding: 4, alignItems: 'center', justifyContent: 'center', borderRadius: 12, backgroundColor: palette.amber },
+  badge: {
+    minWidth: 48,
+    minHeight: 48,
+    padding: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+    backgroundColor: palette.amber,
+  },
 });

@@ -4,7 +4,10 @@ import { ChipGroup } from './ChipGroup';
 import { Text } from './Text';
 import { TextField } from './TextField';
 
-const WATER_RESISTANCE_OPTIONS = WATER_RESISTANCES.map((value) => ({ value, label: value ? `${value} min` : 'None' }));
+const WATER_RESISTANCE_OPTIONS = WATER_RESISTANCES.map((value) => ({
+  value,
+  label: value ? `${value} min` : 'None',
+}));
 
 /** The values printed on a bottle. `form` comes from `useForm(sunscreenFormSchema, …)`. */
 export function SunscreenFields({ form, isReadOnly = false }) {
@@ -12,13 +15,31 @@ export function SunscreenFields({ form, isReadOnly = false }) {
   return (
     <View style={styles.fields}>
       <View style={styles.row}>
-        <TextField label="Name" placeholder="Beach bottle" editable={!isReadOnly} style={styles.name} {...form.getInputProps('name')} />
-        <TextField label="SPF" inputMode="numeric" selectTextOnFocus editable={!isReadOnly} style={styles.spf} {...spfProps} />
+        <TextField
+          label="Name"
+          placeholder="Beach bottle"
+          editable={!isReadOnly}
+          style={styles.name}
+          {...form.getInputProps('name')}
+        />
+        <TextField
+          label="SPF"
+          inputMode="numeric"
+          selectTextOnFocus
+          editable={!isReadOnly}
+          style={styles.spf}
+          {...spfProps}
+        />
       </View>
       <Text variant="captionStrong" tone="textSecondary">
         Water resistance on the label
       </Text>
-      <ChipGroup label="Water resistance" options={WATER_RESISTANCE_OPTIONS} disabled={isReadOnly} {...form.getChoiceProps('waterResistance')} />
+      <ChipGroup
+        label="Water resistance"
+        options={WATER_RESISTANCE_OPTIONS}
+        disabled={isReadOnly}
+        {...form.getChoiceProps('waterResistance')}
+      />
     </View>
   );
 }

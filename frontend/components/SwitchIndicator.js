@@ -4,5 +4,11 @@ import { useTheme } from '../styles/theme';
 
 export function SwitchIndicator({ value }) {
   const theme = useTheme();
-  return <Switch value={value} thumbColor={palette.white} trackColor={{ false: theme.controlBorder, true: theme.chartProtected }} />;
+  return (
+    <Switch
+      value={value}
+      thumbColor={palette.white}
+      trackColor={{ false: theme.controlBorder, true: theme.chartProtected }}
+    />
+  );
 }

@@ -23,12 +23,21 @@ export function TabScreen({ children }) {
 /** Returns the styles of a tab's scrolling `content` and of its `body`, the part below the header. */
 export function useTabStyles() {
   const { isWide } = useLayout();
-  return { content: isWide ? styles.wideContent : styles.content, body: [styles.body, !isWide && styles.bodyInset] };
+  return {
+    content: isWide ? styles.wideContent : styles.content,
+    body: [styles.body, !isWide && styles.bodyInset],
+  };
 }
 
 export function TabScrollView({ contentStyle, ...props }) {
   const { content } = useTabStyles();
-  return <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[content, contentStyle]} {...props} />;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[content, contentStyle]}
+      {...props}
+    />
+  );
 }
 
 /** The gradient header card: edge to edge on phones, and a rounded card beside the sidebar. */

@@ -24,7 +24,13 @@ export function TextField({ label, icon, error, style, onBlur, ...props }) {
       <Text variant="captionStrong" tone="textSecondary" aria-hidden>
         {label}
       </Text>
-      <View style={[styles.pill, { backgroundColor: theme.card, borderColor }, isFocused && { boxShadow: `0 0 0 2px ${borderColor}` }]}>
+      <View
+        style={[
+          styles.pill,
+          { backgroundColor: theme.card, borderColor },
+          isFocused && { boxShadow: `0 0 0 2px ${borderColor}` },
+        ]}
+      >
         {icon && (
           <View style={[styles.cap, { backgroundColor: theme.primary }]}>
             <Icon name={icon} color={theme.onPrimary} />

@@ -10,7 +10,12 @@ export function TileGrid({ tiles, tileStyle }) {
   return (
     <View style={styles.grid}>
       {tiles.map(({ icon, label, value, note }) => (
-        <Card key={label} role="group" aria-label={label} style={[styles.tile, hasLargeText && styles.fullWidth, tileStyle]}>
+        <Card
+          key={label}
+          role="group"
+          aria-label={label}
+          style={[styles.tile, hasLargeText && styles.fullWidth, tileStyle]}
+        >
           {!isNarrow && <Icon name={icon} size={24} tone="chartProtected" />}
           <View accessible style={styles.labels}>
             <Text variant="caption" tone="textSecondary">
@@ -31,7 +36,16 @@ export function TileGrid({ tiles, tileStyle }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: { flexGrow: 1, flexBasis: '40%', flexDirection: 'row', alignItems: 'center', gap: 9, paddingVertical: 7, paddingLeft: 12, paddingRight: 6 },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 9,
+    paddingVertical: 7,
+    paddingLeft: 12,
+    paddingRight: 6,
+  },
   fullWidth: { flexBasis: '100%' },
   labels: { flex: 1 },
 });

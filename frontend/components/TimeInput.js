@@ -14,7 +14,8 @@ export function TimeInput({ label, value, onChange }) {
     value: new Date(2024, 0, 15, ...value.split(':').map(Number)),
     onValueChange: (_event, date) => onChange(lightFormat(date, 'HH:mm')),
   };
-  if (Platform.OS === 'ios') return <DateTimePicker {...pickerProps} display="compact" accessibilityLabel={label} />;
+  if (Platform.OS === 'ios')
+    return <DateTimePicker {...pickerProps} display="compact" accessibilityLabel={label} />;
 
   const time = formatTimeOfDay(value, clockFormat);
   return (

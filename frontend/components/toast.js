@@ -34,19 +34,29 @@ function ToastMessage({ message, onUndo }) {
         <Text variant="captionStrong" style={styles.message}>
           {message}
         </Text>
-        {onUndo && <Button isSmall variant="text" icon="arrow-undo-outline" label="Undo" onPress={handleUndo} />}
+        {onUndo && (
+          <Button isSmall variant="text" icon="arrow-undo-outline" label="Undo" onPress={handleUndo} />
+        )}
       </View>
     </SurfaceThemeContext>
   );
 }
 
 const TOAST_CONFIG = {
-  message: ({ isVisible, text1, props }) => isVisible && <ToastMessage message={text1} onUndo={props.onUndo} />,
+  message: ({ isVisible, text1, props }) =>
+    isVisible && <ToastMessage message={text1} onUndo={props.onUndo} />,
 };
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} type="message" position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -42,10 +42,19 @@ export function AppNavigator({ ignoresInitialUrl }) {
     <NavigationContainer
       linking={buildLinking(routes)}
       initialState={ignoresInitialUrl ? { routes: [{ name: routes[0].name }] } : undefined}
-      theme={{ ...DefaultTheme, dark: theme.isDark, colors: { ...DefaultTheme.colors, background: theme.page } }}
-      documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · Noonring` : 'Noonring') }}
+      theme={{
+        ...DefaultTheme,
+        dark: theme.isDark,
+        colors: { ...DefaultTheme.colors, background: theme.page },
+      }}
+      documentTitle={{
+        formatter: (options) => (options?.title ? `${options.title} · Noonring` : 'Noonring'),
+      }}
     >
-      <Stack.Navigator layout={isOnboarded ? renderMainLayout : undefined} screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+      <Stack.Navigator
+        layout={isOnboarded ? renderMainLayout : undefined}
+        screenOptions={{ headerShown: false, cardStyle: styles.card }}
+      >
         <Stack.Group navigationKey={routes[0].name}>
           {routes.map((route) => (
             <Stack.Screen

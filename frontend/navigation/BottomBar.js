@@ -13,7 +13,14 @@ export function BottomBar() {
   const navigation = useNavigation();
   const route = useRoute();
   return (
-    <View role="tablist" aria-label="Main" style={[styles.bar, { backgroundColor: theme.card, borderColor: theme.border, paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      aria-label="Main"
+      style={[
+        styles.bar,
+        { backgroundColor: theme.card, borderColor: theme.border, paddingBottom: insets.bottom },
+      ]}
+    >
       {TABS.map(({ name, icon }) => {
         const isSelected = name === route.name;
         const tone = isSelected ? 'primary' : 'textSecondary';
@@ -26,7 +33,12 @@ export function BottomBar() {
             onPress={() => openTab(navigation, name)}
           >
             <Icon name={icon} tone={tone} />
-            <Text variant={isSelected ? 'badge' : 'small'} tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
+            <Text
+              variant={isSelected ? 'badge' : 'small'}
+              tone={tone}
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
               {name}
             </Text>
           </Touchable>

@@ -27,7 +27,9 @@ export function MainLayout({ state, navigation, children }) {
 
   return (
     <View style={styles.layout}>
-      {isWide && routeNames.at(-1) !== 'SignIn' && <Sidebar navigation={navigation} selectedTab={routeNames.findLast(isTab)} />}
+      {isWide && routeNames.at(-1) !== 'SignIn' && (
+        <Sidebar navigation={navigation} selectedTab={routeNames.findLast(isTab)} />
+      )}
       <View style={styles.stack}>{children}</View>
       <StillOutsideSheet isSuppressed={!isTab(routeNames.at(-1))} />
     </View>

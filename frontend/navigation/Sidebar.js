@@ -41,6 +41,13 @@ const styles = StyleSheet.create({
   brand: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12 },
   name: { fontSize: 24, lineHeight: 30 },
   tabs: { gap: 10 },
-  tab: { flexDirection: 'row', alignItems: 'center', gap: 14, minHeight: 52, paddingHorizontal: 18, borderRadius: 12 },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    minHeight: 52,
+    paddingHorizontal: 18,
+    borderRadius: 12,
+  },
   selectedTab: { backgroundColor: gradientTheme.border },
 });

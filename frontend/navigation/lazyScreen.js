@@ -25,7 +25,11 @@ export function createLazyScreen(importModule, exportName) {
     }, [Screen]);
 
     if (error) throw error;
-    return Screen ? <Screen {...props} /> : <ActivityIndicator aria-label="Loading" color={theme.primary} style={styles.indicator} />;
+    return Screen ? (
+      <Screen {...props} />
+    ) : (
+      <ActivityIndicator aria-label="Loading" color={theme.primary} style={styles.indicator} />
+    );
   };
 }
 

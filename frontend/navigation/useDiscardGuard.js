@@ -8,7 +8,9 @@ export function useDiscardGuard(isDirty) {
   const isRemovalAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(isDirty, ({ data: { action } }) => (isRemovalAllowed.current ? navigation.dispatch(action) : setBlockedAction(action)));
+  usePreventRemove(isDirty, ({ data: { action } }) =>
+    isRemovalAllowed.current ? navigation.dispatch(action) : setBlockedAction(action),
+  );
 
   function handleDiscard() {
     setBlockedAction(null);

@@ -6,5 +6,8 @@ import { useAppState } from '../stores/hooks';
 export function useOpenNewSunscreen() {
   const navigation = useNavigation();
   const canAdd = useAppState((state) => canAddSunscreen(state, state.now));
-  return () => (canAdd ? navigation.navigate('SunscreenEditor') : navigation.navigate('Paywall', { next: 'SunscreenEditor' }));
+  return () =>
+    canAdd
+      ? navigation.navigate('SunscreenEditor')
+      : navigation.navigate('Paywall', { next: 'SunscreenEditor' });
 }

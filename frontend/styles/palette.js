@@ -13,7 +13,8 @@ export const palette = {
 
 export const gradients = {
   hero: [palette.navy, palette.teal],
-  onboarding: [palette.navy, '#1d5a55', '#55bd96'],
+  onboarding: [palette.navy, '#1d5a55'],
+  onboardingFooter: ['#1d5a55', '#55bd96'],
   sidebar: ['#004d40', palette.forest],
 };
 

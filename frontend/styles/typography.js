@@ -12,7 +12,11 @@ function toScalableSize(size) {
 }
 
 function createVariant(weight, fontSize, lineHeight) {
-  return { fontFamily: fontFamilies[weight], fontSize: toScalableSize(fontSize), lineHeight: toScalableSize(lineHeight) };
+  return {
+    fontFamily: fontFamilies[weight],
+    fontSize: toScalableSize(fontSize),
+    lineHeight: toScalableSize(lineHeight),
+  };
 }
 
 export const textVariants = {

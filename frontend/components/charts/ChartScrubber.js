@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const STEPS_BY_KEY = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1, Home: -Infinity, End: Infinity };
+const STEPS_BY_KEY = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  Home: -Infinity,
+  End: Infinity,
+};
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /**
@@ -11,7 +18,17 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
  * is null when nothing is selected, in which case stepping starts from `defaultIndex`. `label` is the
  * chart's text equivalent and `valueText` describes the selected or default item.
  */
-export function ChartScrubber({ label, valueText, height, itemCount, selectedIndex, defaultIndex, getIndexAt, onSelect, children }) {
+export function ChartScrubber({
+  label,
+  valueText,
+  height,
+  itemCount,
+  selectedIndex,
+  defaultIndex,
+  getIndexAt,
+  onSelect,
+  children,
+}) {
   const [width, setWidth] = useState(0);
   const currentIndex = selectedIndex ?? defaultIndex;
   const selectIndex = (index) => onSelect(Math.min(itemCount - 1, Math.max(0, index)));
@@ -35,7 +52,9 @@ export function ChartScrubber({ label, valueText, height, itemCount, selectedInd
       aria-valuenow={currentIndex}
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => selectIndex(currentIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        selectIndex(currentIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
       onKeyDown={handleKeyDown}
       onBlur={() => onSelect(null)}
       onStartShouldSetResponder={() => true}

@@ -16,14 +16,18 @@ const OFFSETS_MIN = [5, 10, 15, 20, 30, 45, 60, 75, 90, 105, 120];
 export function AppliedAtPicker({ value, onChange }) {
   const formatTime = useTimeFormatter();
   const now = useAppState((state) => state.now);
-  const earliestTime = useAppState((state) => getEarliestApplicationTime(selectLatestSession(state), state.now));
+  const earliestTime = useAppState((state) =>
+    getEarliestApplicationTime(selectLatestSession(state), state.now),
+  );
   const [isOpen, setIsOpen] = useState(false);
   const options = OFFSETS_MIN.map((offsetMin) => ({
     value: offsetMin,
     label: `${formatDuration(offsetMin)} ago`,
     disabled: now - offsetMin * MINUTE_MS < earliestTime,
   }));
-  const limitText = options.at(-1).disabled ? ` It can’t be before your last application at ${formatTime(earliestTime)}.` : '';
+  const limitText = options.at(-1).disabled
+    ? ` It can’t be before your last application at ${formatTime(earliestTime)}.`
+    : '';
 
   function handleChange(offsetMin) {
     onChange(offsetMin === 0 ? null : now - offsetMin * MINUTE_MS);
@@ -38,7 +42,11 @@ export function AppliedAtPicker({ value, onChange }) {
         <Icon name="chevron-down" size={18} />
       </Card>
       {isOpen && (
-        <Sheet title="When did you apply?" message={`The timer runs from that time.${limitText}`} onClose={() => setIsOpen(false)}>
+        <Sheet
+          title="When did you apply?"
+          message={`The timer runs from that time.${limitText}`}
+          onClose={() => setIsOpen(false)}
+        >
           <ChipGroup
             label="Time of application"
             options={[{ value: 0, label: 'Just now' }, ...options]}

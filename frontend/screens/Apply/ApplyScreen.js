@@ -39,7 +39,9 @@ export function ApplyScreen({ navigation, route }) {
   const hasStarted = useRef(false);
 
   const hasSavedSunscreen = sunscreens.length > 0;
-  const selectedSunscreen = sunscreens.find(({ id, isReadOnly }) => id === route.params?.sunscreenId && !isReadOnly) ?? defaultSunscreen;
+  const selectedSunscreen =
+    sunscreens.find(({ id, isReadOnly }) => id === route.params?.sunscreenId && !isReadOnly) ??
+    defaultSunscreen;
   const activity = selectedActivity ?? selectedSunscreen.defaultActivity;
   const previewSunscreen = hasSavedSunscreen ? selectedSunscreen : form.output;
   const openEditor = (sunscreenId) => navigation.navigate('SunscreenEditor', { sunscreenId });
@@ -76,7 +78,13 @@ export function ApplyScreen({ navigation, route }) {
           </View>
           <View style={styles.listActions}>
             <Button isSmall variant="text" icon="add-circle-outline" label="New" onPress={openNewSunscreen} />
-            <Button isSmall variant="text" icon="create-outline" label="Edit" onPress={() => openEditor(selectedSunscreen.id)} />
+            <Button
+              isSmall
+              variant="text"
+              icon="create-outline"
+              label="Edit"
+              onPress={() => openEditor(selectedSunscreen.id)}
+            />
           </View>
         </View>
       ) : (
@@ -85,12 +93,20 @@ export function ApplyScreen({ navigation, route }) {
       <SectionTitle>Activity</SectionTitle>
       <ActivityPicker value={activity} onChange={setSelectedActivity} />
       <AppliedAtPicker value={appliedAt} onChange={setAppliedAt} />
-      {previewSunscreen && <TimerPreview sunscreen={previewSunscreen} activity={activity} appliedAt={appliedAt} />}
+      {previewSunscreen && (
+        <TimerPreview sunscreen={previewSunscreen} activity={activity} appliedAt={appliedAt} />
+      )}
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
   list: { gap: 10 },
-  listActions: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -10, marginTop: 4, marginBottom: -10 },
+  listActions: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginHorizontal: -10,
+    marginTop: 4,
+    marginBottom: -10,
+  },
 });

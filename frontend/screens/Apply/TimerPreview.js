@@ -23,7 +23,9 @@ function describeActivity({ activity, waterResistance }) {
 
 function describeUv({ uv, uvFactor }) {
   if (uv === null) return 'UV unknown, so assumed high';
-  return uvFactor === getUvFactor(uv) ? `UV ${uv}, ${getUvBand(uv).label}` : 'UV out of date, so assumed high';
+  return uvFactor === getUvFactor(uv)
+    ? `UV ${uv}, ${getUvBand(uv).label}`
+    : 'UV out of date, so assumed high';
 }
 
 const ADJUSTMENT_LABELS = {
@@ -75,7 +77,11 @@ export function TimerPreview({ sunscreen: { spf, waterResistance }, activity, ap
         </View>
         <ReasonRow label="Standard interval" value={BASE_DURATION_MIN} />
         {adjustments.map(({ cause, deltaMin }) => (
-          <ReasonRow key={cause} label={ADJUSTMENT_LABELS[cause](parameters)} value={`${deltaMin < 0 ? '−' : '+'}${Math.abs(deltaMin)}`} />
+          <ReasonRow
+            key={cause}
+            label={ADJUSTMENT_LABELS[cause](parameters)}
+            value={`${deltaMin < 0 ? '−' : '+'}${Math.abs(deltaMin)}`}
+          />
         ))}
         <Text variant="caption" tone="textSecondary" style={styles.note}>
           An estimate. Apply {APPLICATION_LEAD_MIN} minutes before you go out.

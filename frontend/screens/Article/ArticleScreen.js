@@ -19,7 +19,9 @@ export function ArticleScreen({ route }) {
               <Text variant="label">{value}</Text>
             </View>
           ))}
-          {links?.map((link) => <ExternalLink key={link.url} {...link} />)}
+          {links?.map((link) => (
+            <ExternalLink key={link.url} {...link} />
+          ))}
         </Card>
       ))}
     </StackScreen>

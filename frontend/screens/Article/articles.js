@@ -37,14 +37,20 @@ export const ARTICLES = [
       {
         heading: 'UV',
         rows: [
-          ...UV_BANDS.map(({ id, label, minUv }) => [`${label}, from ${minUv}`, describeFactor(UV_FACTORS[id])]),
+          ...UV_BANDS.map(({ id, label, minUv }) => [
+            `${label}, from ${minUv}`,
+            describeFactor(UV_FACTORS[id]),
+          ]),
           ['Unknown', describeFactor(UNKNOWN_UV_FACTOR)],
         ],
       },
       {
         heading: 'Skin and SPF',
         rows: [
-          ...[1, 3, 5].map((skinType) => [`Types ${skinType} and ${skinType + 1}`, describeFactor(SKIN_FACTORS[skinType])]),
+          ...[1, 3, 5].map((skinType) => [
+            `Types ${skinType} and ${skinType + 1}`,
+            describeFactor(SKIN_FACTORS[skinType]),
+          ]),
           [`SPF ${HIGH_SPF} or more`, `${HIGH_SPF_BONUS_MIN} min longer`],
         ],
       },
@@ -75,7 +81,10 @@ export const ARTICLES = [
     icon: 'lock-closed-outline',
     title: 'Privacy',
     sections: [
-      { heading: 'No ads, no analytics', body: 'Noonring talks only to its own server, and to Apple or Google if you sign in with them.' },
+      {
+        heading: 'No ads, no analytics',
+        body: 'Noonring talks only to its own server, and to Apple or Google if you sign in with them.',
+      },
       {
         heading: 'Your location',
         body: 'It is rounded to about 1 km and sent, without your account, only to fetch the UV. Our server doesn’t log it or put it in its database, and the weather service sees only an area about 5 km wide.',
@@ -84,7 +93,10 @@ export const ARTICLES = [
         heading: 'Your account',
         body: 'If you sign in, our server keeps your email, profile, sunscreens and Plus status. Deleting the account removes all of it.',
       },
-      { heading: 'Your sessions', body: 'When and how long you were outside stays on this device. It is never uploaded.' },
+      {
+        heading: 'Your sessions',
+        body: 'When and how long you were outside stays on this device. It is never uploaded.',
+      },
     ],
   },
   {
@@ -97,8 +109,14 @@ export const ARTICLES = [
         body: 'UV, cloud cover and temperature come from these services. Noonring interpolates between their hourly values.',
         links: [...Object.values(WEATHER_SOURCES), LICENCE_LINK],
       },
-      { heading: 'Cities', links: [{ label: 'City names from GeoNames', url: 'https://www.geonames.org/' }, LICENCE_LINK] },
-      { heading: 'Type and icons', body: 'Figtree, under the SIL Open Font License, and Ionicons, under the MIT License.' },
+      {
+        heading: 'Cities',
+        links: [{ label: 'City names from GeoNames', url: 'https://www.geonames.org/' }, LICENCE_LINK],
+      },
+      {
+        heading: 'Type and icons',
+        body: 'Figtree, under the SIL Open Font License, and Ionicons, under the MIT License.',
+      },
     ],
   },
 ];

@@ -13,7 +13,10 @@ import { selectHasLocation, selectIsFollowingDevice, selectLocationName } from '
 const DENIED_NOTICE =
   Platform.OS === 'web'
     ? { message: 'Location is blocked. Allow it in your browser’s site settings, or search for a city.' }
-    : { message: 'Location is off for Noonring. Turn it on, or search for a city.', action: { label: 'Open settings', onPress: () => Linking.openSettings() } };
+    : {
+        message: 'Location is off for Noonring. Turn it on, or search for a city.',
+        action: { label: 'Open settings', onPress: () => Linking.openSettings() },
+      };
 
 export function LocationScreen({ navigation }) {
   const { selectCity } = useActions();
@@ -33,10 +36,16 @@ export function LocationScreen({ navigation }) {
       <CitySearch onSelect={handleSelect} />
       {hasLocation && (
         <Card>
-          <ListRow icon="checkmark-circle-outline" label={locationName} description={isFollowingDevice ? 'Following this device' : 'Your chosen city'} />
+          <ListRow
+            icon="checkmark-circle-outline"
+            label={locationName}
+            description={isFollowingDevice ? 'Following this device' : 'Your chosen city'}
+          />
         </Card>
       )}
-      {!isFollowingDevice && <DeviceLocationButton variant="outline" onGranted={closeScreen} onDenied={() => setWasDenied(true)} />}
+      {!isFollowingDevice && (
+        <DeviceLocationButton variant="outline" onGranted={closeScreen} onDenied={() => setWasDenied(true)} />
+      )}
       {wasDenied && !isFollowingDevice && <Banner icon="location-outline" {...DENIED_NOTICE} />}
       <Text variant="caption" tone="textSecondary">
         Your position is rounded to about 1 km and used only to fetch the UV.

@@ -39,15 +39,31 @@ export function LocationStep({ frameProps, onDone }) {
       message="UV changes with where you are, and it sets how long your timer runs."
       footer={
         <>
-          <DeviceLocationButton variant="navy" onGranted={onDone} onDenied={() => setSearchReason('denied')} />
+          <DeviceLocationButton
+            variant="navy"
+            onGranted={onDone}
+            onDenied={() => setSearchReason('denied')}
+          />
           <Button label="Choose a city instead" variant="white" onPress={() => setSearchReason('chosen')} />
         </>
       }
     >
       <Card>
-        <ListRow icon="sunny-outline" label="Only for the forecast" description="No ads, no analytics and no tracking." />
-        <ListRow icon="locate-outline" label="Rounded to about 1 km" description="Your exact position never leaves this device." />
-        <ListRow icon="lock-closed-outline" label="Never tied to you" description="It isn’t saved on our server or to your account." />
+        <ListRow
+          icon="sunny-outline"
+          label="Only for the forecast"
+          description="No ads, no analytics and no tracking."
+        />
+        <ListRow
+          icon="locate-outline"
+          label="Rounded to about 1 km"
+          description="Your exact position never leaves this device."
+        />
+        <ListRow
+          icon="lock-closed-outline"
+          label="Never tied to you"
+          description="It isn’t saved on our server or to your account."
+        />
       </Card>
     </StepFrame>
   );
@@ -64,19 +80,31 @@ export function NotificationsStep({ frameProps, onDone }) {
       message="Reapply straight from the notification, without opening the app."
       footer={
         <>
-          {isAvailable && <Button label="Turn on reminders" icon="notifications-outline" variant="navy" onPress={() => requestNotificationPermission().then(onDone)} />}
+          {isAvailable && (
+            <Button
+              label="Turn on reminders"
+              icon="notifications-outline"
+              variant="navy"
+              onPress={() => requestNotificationPermission().then(onDone)}
+            />
+          )}
           <Button label={isAvailable ? 'Not now' : 'Continue'} variant="white" onPress={onDone} />
         </>
       }
     >
       <Card>
-        <ListRow icon="help-circle-outline" label="Still outside?" description="A check 10 minutes before your timer ends." />
+        <ListRow
+          icon="help-circle-outline"
+          label="Still outside?"
+          description="A check 10 minutes before your timer ends."
+        />
         <ListRow icon="refresh-outline" label="Time to reapply" description="When your sunscreen runs out." />
         <ListRow icon="sunny-outline" label="UV alert" description="At most once a day, when UV gets high." />
       </Card>
       <Text variant="caption" tone="textSecondary">
         {needsOpenTab && 'In a browser, reminders arrive only while a Noonring tab is open.'}
-        {!isAvailable && 'This browser can’t show notifications. The timer still works while Noonring is open.'}
+        {!isAvailable &&
+          'This browser can’t show notifications. The timer still works while Noonring is open.'}
       </Text>
     </StepFrame>
   );

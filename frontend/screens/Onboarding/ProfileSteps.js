@@ -13,7 +13,11 @@ import { useForm } from '../../components/useForm';
 import { useActions, useAppState } from '../../stores/hooks';
 import { StepFrame } from './StepFrame';
 
-const routineSchema = v.object({ everydaySpf: spfInputSchema, quietStart: timeOfDaySchema, quietEnd: timeOfDaySchema });
+const routineSchema = v.object({
+  everydaySpf: spfInputSchema,
+  quietStart: timeOfDaySchema,
+  quietEnd: timeOfDaySchema,
+});
 
 function selectSkinType({ onboarding, profile }) {
   return onboarding.skinType ?? profile?.skinType ?? null;
@@ -29,9 +33,16 @@ export function SkinTypeStep({ frameProps, onDone }) {
       {...frameProps}
       title="How does your skin react to the sun?"
       message="Your skin type adjusts the timer."
-      footer={<Button label="Continue" variant="navy" onPress={skinType ? onDone : () => setHasSubmitted(true)} />}
+      footer={
+        <Button label="Continue" variant="navy" onPress={skinType ? onDone : () => setHasSubmitted(true)} />
+      }
     >
-      {hasRestoreFailed && <Banner message="Couldn’t load the profile saved in your account." action={{ label: 'Try again', onPress: syncAccount }} />}
+      {hasRestoreFailed && (
+        <Banner
+          message="Couldn’t load the profile saved in your account."
+          action={{ label: 'Try again', onPress: syncAccount }}
+        />
+      )}
       <SkinTypePicker value={skinType} onChange={(value) => updateOnboarding({ skinType: value })} />
       {hasSubmitted && !skinType && <ErrorText message="Choose the type that is closest to your skin." />}
     </StepFrame>
@@ -57,7 +68,13 @@ export function RoutineStep({ frameProps, onDone }) {
       footer={<Button label="Continue" variant="navy" onPress={() => form.submit(handleContinue)} />}
     >
       <Card title="Sunscreen">
-        <TextField label="Everyday SPF" icon="shield-outline" inputMode="numeric" selectTextOnFocus {...form.getInputProps('everydaySpf')} />
+        <TextField
+          label="Everyday SPF"
+          icon="shield-outline"
+          inputMode="numeric"
+          selectTextOnFocus
+          {...form.getInputProps('everydaySpf')}
+        />
         <Text variant="caption" tone="textSecondary">
           The number on the bottle you use most. Dermatologists advise 30 or more.
         </Text>

@@ -14,7 +14,11 @@ export function StepFrame({ stepIndex, onBack, illustration, title, message, foo
   const insets = useSafeAreaInsets();
   return (
     <ScreenFrame hasDarkTop style={[styles.frame, { paddingTop: insets.top }]}>
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
         <Gradient name="onboarding" style={styles.top}>
           <View style={styles.column}>
             <View aria-hidden style={styles.progress}>

@@ -25,7 +25,13 @@ export function WelcomeStep({ frameProps, onDone }) {
       footer={
         <>
           <Button label="Get started" variant="navy" onPress={onDone} />
-          {!isSignedIn && <Button label="I already have an account" variant="white" onPress={() => navigation.navigate('SignIn')} />}
+          {!isSignedIn && (
+            <Button
+              label="I already have an account"
+              variant="white"
+              onPress={() => navigation.navigate('SignIn')}
+            />
+          )}
         </>
       }
     >

@@ -25,8 +25,16 @@ export function ProfileScreen({ navigation }) {
   }
 
   return (
-    <StackScreen title="Skin and SPF" footer={<Button label="Save" onPress={() => form.submit(handleSave)} />}>
-      <TextField label="Everyday SPF" icon="shield-outline" inputMode="numeric" {...form.getInputProps('everydaySpf')} />
+    <StackScreen
+      title="Skin and SPF"
+      footer={<Button label="Save" onPress={() => form.submit(handleSave)} />}
+    >
+      <TextField
+        label="Everyday SPF"
+        icon="shield-outline"
+        inputMode="numeric"
+        {...form.getInputProps('everydaySpf')}
+      />
       <Text variant="captionStrong" tone="textSecondary">
         Skin type
       </Text>
@@ -34,6 +42,7 @@ export function ProfileScreen({ navigation }) {
       <Text variant="caption" tone="textSecondary">
         A new skin type counts from your next application.
       </Text>
+      {discardSheet}
     </StackScreen>
   );
 }

@@ -8,7 +8,14 @@ import { useActions, useAppState } from '../../stores/hooks';
 
 function AccountActionSheet({ runAction, confirmation, ...props }) {
   const { isBusy, error, runRequest } = useRequest();
-  return <ConfirmSheet isBusy={isBusy} error={error} onConfirm={() => runRequest(() => runAction().then(() => showToast(confirmation)))} {...props} />;
+  return (
+    <ConfirmSheet
+      isBusy={isBusy}
+      error={error}
+      onConfirm={() => runRequest(() => runAction().then(() => showToast(confirmation)))}
+      {...props}
+    />
+  );
 }
 
 export function AccountCard() {
@@ -19,14 +26,16 @@ export function AccountCard() {
 
   const signOutProps = {
     title: 'Sign out?',
-    message: 'A running timer and its reminders will stop. Your history stays hidden on this device until you sign in again.',
+    message:
+      'A running timer and its reminders will stop. Your history stays hidden on this device until you sign in again.',
     confirmLabel: 'Sign out',
     confirmation: 'Signed out',
     runAction: signOut,
   };
   const deletionProps = {
     title: 'Delete your account?',
-    message: 'Your profile, sunscreens and Plus are removed from our server, and your history from this device. This can’t be undone.',
+    message:
+      'Your profile, sunscreens and Plus are removed from our server, and your history from this device. This can’t be undone.',
     confirmLabel: 'Delete account',
     confirmation: 'Your account has been deleted',
     runAction: deleteAccount,
@@ -34,7 +43,12 @@ export function AccountCard() {
   return (
     <Card title="Account">
       <ListRow icon="log-out-outline" label="Sign out" onPress={() => setSheetProps(signOutProps)} />
-      <ListRow icon="trash-outline" tone="danger" label="Delete account" onPress={() => setSheetProps(deletionProps)} />
+      <ListRow
+        icon="trash-outline"
+        tone="danger"
+        label="Delete account"
+        onPress={() => setSheetProps(deletionProps)}
+      />
       {sheetProps && <AccountActionSheet {...sheetProps} onClose={() => setSheetProps(null)} />}
     </Card>
   );

@@ -6,8 +6,16 @@ import { useActions, useAppState } from '../../stores/hooks';
 
 const DEVICE_OPTION = { value: null, label: 'Automatic' };
 const SETTINGS = [
-  { name: 'temperatureUnit', label: 'Temperature unit', options: [DEVICE_OPTION, { value: 'celsius', label: '°C' }, { value: 'fahrenheit', label: '°F' }] },
-  { name: 'clockFormat', label: 'Clock', options: [DEVICE_OPTION, { value: '12h', label: '12-hour' }, { value: '24h', label: '24-hour' }] },
+  {
+    name: 'temperatureUnit',
+    label: 'Temperature unit',
+    options: [DEVICE_OPTION, { value: 'celsius', label: '°C' }, { value: 'fahrenheit', label: '°F' }],
+  },
+  {
+    name: 'clockFormat',
+    label: 'Clock',
+    options: [DEVICE_OPTION, { value: '12h', label: '12-hour' }, { value: '24h', label: '24-hour' }],
+  },
 ];
 
 export function DisplayCard() {
@@ -20,7 +28,12 @@ export function DisplayCard() {
           <Text variant="captionStrong" tone="textSecondary">
             {label}
           </Text>
-          <ChipGroup label={label} options={options} value={preferences[name]} onChange={(value) => updatePreferences({ [name]: value })} />
+          <ChipGroup
+            label={label}
+            options={options}
+            value={preferences[name]}
+            onChange={(value) => updatePreferences({ [name]: value })}
+          />
         </Fragment>
       ))}
     </Card>

@@ -15,11 +15,21 @@ function ThresholdStepper({ value, onChange }) {
   const { min, max } = UV_ALERT_THRESHOLD_RANGE;
   return (
     <View style={[styles.stepper, { backgroundColor: theme.subtle }]}>
-      <IconButton label="Lower the alert level" icon="remove" disabled={value === min} onPress={() => onChange(value - 1)} />
+      <IconButton
+        label="Lower the alert level"
+        icon="remove"
+        disabled={value === min}
+        onPress={() => onChange(value - 1)}
+      />
       <Text variant="heading" align="center" aria-live="polite" style={styles.stepperValue}>
         {value}
       </Text>
-      <IconButton label="Raise the alert level" icon="add" disabled={value === max} onPress={() => onChange(value + 1)} />
+      <IconButton
+        label="Raise the alert level"
+        icon="add"
+        disabled={value === max}
+        onPress={() => onChange(value + 1)}
+      />
     </View>
   );
 }
@@ -28,7 +38,10 @@ export function NotificationCards() {
   const { updateProfile, sendTestReminder } = useActions();
   const profile = useAppState((state) => state.profile);
   const isGranted = useAppState(({ notificationPermission }) => notificationPermission === 'granted');
-  const getFieldProps = (name) => ({ value: profile[name], onChange: (value) => updateProfile({ [name]: value }) });
+  const getFieldProps = (name) => ({
+    value: profile[name],
+    onChange: (value) => updateProfile({ [name]: value }),
+  });
 
   function handleTest() {
     sendTestReminder().then(
@@ -41,14 +54,30 @@ export function NotificationCards() {
     <>
       <Card title="Notifications">
         <ReminderNotice />
-        <SwitchRow icon="notifications-outline" label="Reapply reminders" description="Includes “Still outside?”" {...getFieldProps('remindersOn')} />
-        <SwitchRow icon="sunny-outline" label="UV alerts" description="At most one a day" {...getFieldProps('uvAlertsOn')} />
+        <SwitchRow
+          icon="notifications-outline"
+          label="Reapply reminders"
+          description="Includes “Still outside?”"
+          {...getFieldProps('remindersOn')}
+        />
+        <SwitchRow
+          icon="sunny-outline"
+          label="UV alerts"
+          description="At most one a day"
+          {...getFieldProps('uvAlertsOn')}
+        />
         {profile.uvAlertsOn && (
-          <ListRow icon="speedometer-outline" label="Alert from UV" description={getUvBand(profile.uvAlertThreshold).label}>
+          <ListRow
+            icon="speedometer-outline"
+            label="Alert from UV"
+            description={getUvBand(profile.uvAlertThreshold).label}
+          >
             <ThresholdStepper {...getFieldProps('uvAlertThreshold')} />
           </ListRow>
         )}
-        {isGranted && <ListRow icon="paper-plane-outline" label="Send a test reminder" onPress={handleTest} />}
+        {isGranted && (
+          <ListRow icon="paper-plane-outline" label="Send a test reminder" onPress={handleTest} />
+        )}
       </Card>
       <Card title="Quiet hours">
         <QuietHoursRows start={getFieldProps('quietStart')} end={getFieldProps('quietEnd')} />

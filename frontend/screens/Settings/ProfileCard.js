@@ -8,13 +8,35 @@ export function ProfileCard() {
   const { navigate } = useNavigation();
   const { skinType, everydaySpf } = useAppState(({ profile }) => profile);
   const sunscreenCount = useAppState((state) => selectSunscreens(state).length);
-  const locationName = useAppState((state) => (selectHasLocation(state) ? selectLocationName(state) : 'Not set'));
+  const locationName = useAppState((state) =>
+    selectHasLocation(state) ? selectLocationName(state) : 'Not set',
+  );
   return (
     <Card title="You">
-      <ListRow icon="hand-left-outline" label="Skin type" value={`Type ${skinType}`} onPress={() => navigate('Profile')} />
-      <ListRow icon="shield-outline" label="Everyday SPF" value={String(everydaySpf)} onPress={() => navigate('Profile')} />
-      <ListRow icon="flask-outline" label="Sunscreens" value={sunscreenCount > 0 ? `${sunscreenCount} saved` : 'None yet'} onPress={() => navigate('Sunscreens')} />
-      <ListRow icon="location-outline" label="Location" value={locationName} onPress={() => navigate('Location')} />
+      <ListRow
+        icon="hand-left-outline"
+        label="Skin type"
+        value={`Type ${skinType}`}
+        onPress={() => navigate('Profile')}
+      />
+      <ListRow
+        icon="shield-outline"
+        label="Everyday SPF"
+        value={String(everydaySpf)}
+        onPress={() => navigate('Profile')}
+      />
+      <ListRow
+        icon="flask-outline"
+        label="Sunscreens"
+        value={sunscreenCount > 0 ? `${sunscreenCount} saved` : 'None yet'}
+        onPress={() => navigate('Sunscreens')}
+      />
+      <ListRow
+        icon="location-outline"
+        label="Location"
+        value={locationName}
+        onPress={() => navigate('Location')}
+      />
     </Card>
   );
 }

@@ -46,7 +46,13 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }) {
       </Text>
       <CodeInput value={code} onChange={handleChange} />
       <ErrorText message={error} />
-      <Button label={isBusy && code ? 'Signing in' : resendLabel} variant="secondary" isBusy={isBusy} disabled={secondsLeft > 0} onPress={handleResend} />
+      <Button
+        label={isBusy && code ? 'Signing in' : resendLabel}
+        variant="secondary"
+        isBusy={isBusy}
+        disabled={secondsLeft > 0}
+        onPress={handleResend}
+      />
       <Button label="Use another email" variant="text" onPress={onChangeEmail} />
     </>
   );

@@ -13,7 +13,14 @@ export function CodeInput({ value, onChange }) {
     <View>
       <View aria-hidden style={styles.boxes}>
         {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
-          <View key={index} style={[styles.box, { backgroundColor: theme.card, borderColor: theme.controlBorder }, index === activeIndex && styles.activeBox]}>
+          <View
+            key={index}
+            style={[
+              styles.box,
+              { backgroundColor: theme.card, borderColor: theme.controlBorder },
+              index === activeIndex && styles.activeBox,
+            ]}
+          >
             <Text variant="subtitle" color={theme.text}>
               {value[index] ?? ' '}
             </Text>
@@ -28,7 +35,9 @@ export function CodeInput({ value, onChange }) {
         autoComplete="one-time-code"
         value={value}
         style={[StyleSheet.absoluteFill, styles.input]}
-        onChangeText={(text) => onChange(text.normalize('NFKC').replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
+        onChangeText={(text) =>
+          onChange(text.normalize('NFKC').replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))
+        }
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />
@@ -38,7 +47,14 @@ export function CodeInput({ value, onChange }) {
 
 const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', gap: 8 },
-  box: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', borderRadius: 14, borderWidth: 1 },
+  box: {
+    flex: 1,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 14,
+    borderWidth: 1,
+  },
   activeBox: { boxShadow: `0 0 0 3px ${gradientTheme.primary}` },
   // iOS ignores touches on a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: 'transparent', fontSize: 16 },

@@ -26,7 +26,9 @@ export function EmailForm({ initialEmail, onCodeSent, onSignedIn }) {
 
   function handleSubmit() {
     if (codeRequest.isBusy) return;
-    form.submit(({ email }) => codeRequest.runRequest(() => actions.requestSignInCode(email).then(() => onCodeSent(email))));
+    form.submit(({ email }) =>
+      codeRequest.runRequest(() => actions.requestSignInCode(email).then(() => onCodeSent(email))),
+    );
   }
 
   function handleProvider(provider) {
@@ -39,7 +41,9 @@ export function EmailForm({ initialEmail, onCodeSent, onSignedIn }) {
         Sign in
       </Text>
       <Text tone="textSecondary">
-        {isExpired ? 'Your sign-in has expired. Your timer and data are still here.' : 'Get your skin type and sunscreens back on any phone.'}
+        {isExpired
+          ? 'Your sign-in has expired. Your timer and data are still here.'
+          : 'Get your skin type and sunscreens back on any phone.'}
       </Text>
       <TextField
         label="Email"
@@ -61,7 +65,12 @@ export function EmailForm({ initialEmail, onCodeSent, onSignedIn }) {
         </Text>
       )}
       {providers.map((provider) => (
-        <Button key={provider} {...PROVIDER_BUTTONS[provider]} disabled={providerRequest.isBusy} onPress={() => handleProvider(provider)} />
+        <Button
+          key={provider}
+          {...PROVIDER_BUTTONS[provider]}
+          disabled={providerRequest.isBusy}
+          onPress={() => handleProvider(provider)}
+        />
       ))}
       <ErrorText message={providerRequest.error} />
     </>

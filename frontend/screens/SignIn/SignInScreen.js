@@ -12,5 +12,11 @@ export function SignInScreen({ navigation }) {
     else navigation.reset({ routes: [{ name: 'Onboarding' }] });
   }
 
-  return <SignInView skipLabel={isOnboarded ? 'Skip for now' : 'Back to setup'} onSkip={navigation.goBack} onDone={handleSignedIn} />;
+  return (
+    <SignInView
+      skipLabel={isOnboarded ? 'Skip for now' : 'Back to setup'}
+      onSkip={navigation.goBack}
+      onDone={handleSignedIn}
+    />
+  );
 }

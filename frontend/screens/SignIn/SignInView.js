@@ -21,7 +21,11 @@ export function SignInView({ onDone, onSkip = onDone, skipLabel = 'Skip for now'
 
   return (
     <ScreenFrame style={{ backgroundColor: theme.card, paddingTop: insets.top }}>
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, isWide && styles.wideContent]}
+      >
         <View style={[styles.brand, isWide && styles.half, height < 720 && styles.compactBrand]}>
           <Logo size={isWide ? 200 : Math.min(112, height / 7.5)} />
           <Text variant="display" tone="primary">
@@ -33,9 +37,17 @@ export function SignInView({ onDone, onSkip = onDone, skipLabel = 'Skip for now'
           <Gradient name="onboarding" style={[styles.form, isWide && styles.wideForm]}>
             <View style={styles.column}>
               {isCodeSent ? (
-                <CodeForm email={email} onChangeEmail={() => setRequest({ email, isCodeSent: false })} onSignedIn={onDone} />
+                <CodeForm
+                  email={email}
+                  onChangeEmail={() => setRequest({ email, isCodeSent: false })}
+                  onSignedIn={onDone}
+                />
               ) : (
-                <EmailForm initialEmail={email} onCodeSent={(sentEmail) => setRequest({ email: sentEmail, isCodeSent: true })} onSignedIn={onDone} />
+                <EmailForm
+                  initialEmail={email}
+                  onCodeSent={(sentEmail) => setRequest({ email: sentEmail, isCodeSent: true })}
+                  onSignedIn={onDone}
+                />
               )}
             </View>
           </Gradient>
@@ -56,7 +68,12 @@ const styles = StyleSheet.create({
   half: { flex: 1 },
   brand: { alignItems: 'center', justifyContent: 'center', gap: 4, paddingVertical: 44 },
   compactBrand: { paddingVertical: 16 },
-  panel: { flexGrow: 1, borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero, overflow: 'hidden' },
+  panel: {
+    flexGrow: 1,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    overflow: 'hidden',
+  },
   form: { paddingTop: 28 },
   wideForm: { flexGrow: 1.5, justifyContent: 'flex-end' },
   column: { width: '100%', maxWidth: 460, alignSelf: 'center', gap: 12, paddingHorizontal: 20 },

@@ -48,13 +48,21 @@ export function SunscreenEditorScreen({ navigation, route }) {
   if (id && !initialSunscreen) {
     return (
       <StackScreen title="Sunscreen">
-        <EmptyState icon="help-circle-outline" title="Sunscreen not found" message="It may have been deleted." action={{ label: 'See my sunscreens', onPress: () => navigation.replace('Sunscreens') }} />
+        <EmptyState
+          icon="help-circle-outline"
+          title="Sunscreen not found"
+          message="It may have been deleted."
+          action={{ label: 'See my sunscreens', onPress: () => navigation.replace('Sunscreens') }}
+        />
       </StackScreen>
     );
   }
 
   return (
-    <StackScreen title={id ? 'Sunscreen' : 'New sunscreen'} footer={!isReadOnly && <Button label="Save" onPress={() => form.submit(handleSave)} />}>
+    <StackScreen
+      title={id ? 'Sunscreen' : 'New sunscreen'}
+      footer={!isReadOnly && <Button label="Save" onPress={() => form.submit(handleSave)} />}
+    >
       {isReadOnly && (
         <Banner
           icon="lock-closed-outline"
@@ -66,8 +74,19 @@ export function SunscreenEditorScreen({ navigation, route }) {
       <Text variant="captionStrong" tone="textSecondary">
         Usual activity
       </Text>
-      <ActivityPicker label="Usual activity" disabled={isReadOnly} {...form.getChoiceProps('defaultActivity')} />
-      {sunscreen && <Button label="Delete" icon="trash-outline" variant="dangerText" onPress={() => setIsConfirmingDelete(true)} />}
+      <ActivityPicker
+        label="Usual activity"
+        disabled={isReadOnly}
+        {...form.getChoiceProps('defaultActivity')}
+      />
+      {sunscreen && (
+        <Button
+          label="Delete"
+          icon="trash-outline"
+          variant="dangerText"
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      )}
       {isConfirmingDelete && (
         <ConfirmSheet
           title="Delete this sunscreen?"

@@ -18,7 +18,10 @@ const POLAR_NOTES = { day: 'Midnight sun', night: 'Polar night' };
 function describePeakHours(day, clockFormat) {
   if (!day?.hasForecast) return MISSING_VALUE;
   if (!day.peakHours) return 'UV stays low';
-  return [day.peakHours.start, day.peakHours.end].map((time) => formatTime(time, clockFormat, day.utcOffsetMinutes)).join('–').replaceAll('\u00a0', '');
+  return [day.peakHours.start, day.peakHours.end]
+    .map((time) => formatTime(time, clockFormat, day.utcOffsetMinutes))
+    .join('–')
+    .replaceAll('\u00a0', '');
 }
 
 function describeSunset(day, clockFormat) {
@@ -34,8 +37,16 @@ function selectTiles(state) {
   const { cloudCover, tempC } = getCurrentWeather(state.snapshot, state.now);
   return [
     { icon: 'sunny-outline', label: 'Peak UV hours', value: describePeakHours(day, clockFormat), note },
-    { icon: 'cloud-outline', label: 'Cloud cover', value: cloudCover === null ? MISSING_VALUE : `${Math.round(cloudCover)}%` },
-    { icon: 'thermometer-outline', label: 'Temperature', value: formatTemperature(tempC, getTemperatureUnit(state)) },
+    {
+      icon: 'cloud-outline',
+      label: 'Cloud cover',
+      value: cloudCover === null ? MISSING_VALUE : `${Math.round(cloudCover)}%`,
+    },
+    {
+      icon: 'thermometer-outline',
+      label: 'Temperature',
+      value: formatTemperature(tempC, getTemperatureUnit(state)),
+    },
     { icon: 'partly-sunny-outline', label: 'Sunset', note, ...describeSunset(day, clockFormat) },
   ];
 }
@@ -43,7 +54,8 @@ function selectTiles(state) {
 /** Compares offsets at the location's noon, which is when the snapshot's offset applies. */
 function selectTimeZoneNote({ snapshot, now }) {
   const today = getForecastDays(snapshot, now)?.today;
-  if (!today?.hasForecast || today.utcOffsetMinutes === getDeviceUtcOffset(today.start + 12 * HOUR_MS)) return null;
+  if (!today?.hasForecast || today.utcOffsetMinutes === getDeviceUtcOffset(today.start + 12 * HOUR_MS))
+    return null;
   return `UV hours and sunset are in ${snapshot.locationName ?? 'local'} time.`;
 }
 

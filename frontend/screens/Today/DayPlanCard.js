@@ -14,7 +14,9 @@ const COLLAPSED_ROW_COUNT = 6;
 function selectPlan(state) {
   const session = selectOpenSession(state);
   const defaultSunscreen = selectDefaultSunscreen(state);
-  const selection = session ? selectRepeatSelection(state) : { sunscreen: defaultSunscreen, activity: defaultSunscreen.defaultActivity };
+  const selection = session
+    ? selectRepeatSelection(state)
+    : { sunscreen: defaultSunscreen, activity: defaultSunscreen.defaultActivity };
   const protectedUntil = session?.state === 'active' ? session.timer.expiresAt : 0;
   const plan = buildDayPlan(state, { ...selection, protectedUntil }, state.now);
   return (
@@ -30,7 +32,8 @@ function selectPlan(state) {
 function describePlan({ day, peakHours, applications, volumeMl, isPeakOver }) {
   if (!peakHours) return `UV stays below 3 ${day}, so there’s nothing to plan.`;
   if (isPeakOver) return 'UV has dropped below 3. No more applications today.';
-  if (applications.length === 0) return 'Your timer runs until UV drops below 3. Reapply only if you get wet.';
+  if (applications.length === 0)
+    return 'Your timer runs until UV drops below 3. Reapply only if you get wet.';
   return `${formatCount(applications.length, 'application')}. Pack about ${volumeMl} mL, at ${APPLICATION_VOLUME_ML} mL for an adult’s whole body.`;
 }
 
@@ -49,7 +52,11 @@ export function DayPlanCard() {
         <View role="list">
           {rows.map(({ time, uv }, index) => (
             <View key={index} accessible role="listitem" style={styles.row}>
-              <Icon name={index === 0 && isFirstApplication ? 'sunny-outline' : 'refresh-outline'} size={19} tone="chartProtected" />
+              <Icon
+                name={index === 0 && isFirstApplication ? 'sunny-outline' : 'refresh-outline'}
+                size={19}
+                tone="chartProtected"
+              />
               <Text style={styles.step}>
                 <Text variant="label">{index === 0 && isDueNow ? 'Now' : formatTime(time)}</Text>
                 {'  '}
@@ -61,7 +68,12 @@ export function DayPlanCard() {
         </View>
       )}
       {isCollapsible && (
-        <Button isSmall variant="text" label={isExpanded ? 'Show fewer' : `Show all ${applications.length}`} onPress={() => setIsExpanded(!isExpanded)} />
+        <Button
+          isSmall
+          variant="text"
+          label={isExpanded ? 'Show fewer' : `Show all ${applications.length}`}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
       )}
       <Text variant="caption" tone="textSecondary">
         {describePlan(plan)}

@@ -17,7 +17,9 @@ function describeEffect(state, kind) {
   const session = selectOpenSession(state);
   if (!session || kind === 'towel') return 'Ends your protection now';
   const { limitMin } = buildWetEvent(state, { kind, application: session.applications.at(-1) }, state.now);
-  return limitMin < session.timer.minutesLeft ? `Shortens your timer to ${limitMin} min` : 'Your timer already allows for this';
+  return limitMin < session.timer.minutesLeft
+    ? `Shortens your timer to ${limitMin} min`
+    : 'Your timer already allows for this';
 }
 
 function WetOption({ kind, icon, label, onPress }) {

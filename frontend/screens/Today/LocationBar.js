@@ -24,7 +24,11 @@ export function LocationBar() {
   const isRefreshing = useAppState(({ isRefreshingUv }) => isRefreshingUv);
   return (
     <View style={styles.bar}>
-      <Touchable aria-label={locationName ? `${locationName}, change location` : undefined} style={styles.location} onPress={() => navigation.navigate('Location')}>
+      <Touchable
+        aria-label={locationName ? `${locationName}, change location` : undefined}
+        style={styles.location}
+        onPress={() => navigation.navigate('Location')}
+      >
         <Icon name="location-outline" size={19} />
         <Text variant="label" numberOfLines={2} style={styles.name}>
           {locationName ?? 'No location'}
@@ -33,7 +37,16 @@ export function LocationBar() {
       <Text variant="caption" tone="textSecondary" align="right" style={styles.updated}>
         {updatedText}
       </Text>
-      {hasLocation && <IconButton label="Refresh UV" icon="refresh-outline" size={20} isBusy={isRefreshing} style={styles.refresh} onPress={refreshUv} />}
+      {hasLocation && (
+        <IconButton
+          label="Refresh UV"
+          icon="refresh-outline"
+          size={20}
+          isBusy={isRefreshing}
+          style={styles.refresh}
+          onPress={refreshUv}
+        />
+      )}
     </View>
   );
 }

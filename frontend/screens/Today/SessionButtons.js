@@ -36,7 +36,12 @@ export function SessionButtons({ session }) {
   const { minutesLeft, canResume } = session.timer;
   const isPaused = session.state === 'paused';
   const secondaryButtons = [
-    { label: 'Got wet', icon: 'water-outline', disabled: minutesLeft === 0, onPress: () => setIsWetSheetOpen(true) },
+    {
+      label: 'Got wet',
+      icon: 'water-outline',
+      disabled: minutesLeft === 0,
+      onPress: () => setIsWetSheetOpen(true),
+    },
     isPaused
       ? { label: 'Back outside', icon: 'sunny-outline', variant: 'white', onPress: actions.resumeSession }
       : { label: 'I’m inside', icon: 'home-outline', onPress: actions.pauseSession },
@@ -46,12 +51,24 @@ export function SessionButtons({ session }) {
   return (
     <View style={styles.rows}>
       <View style={styles.row}>
-        <Button label="Reapply" icon="refresh-outline" style={styles.reapply} onPress={() => showUndoToast('Reapplied', actions.reapplySunscreen())} />
+        <Button
+          label="Reapply"
+          icon="refresh-outline"
+          style={styles.reapply}
+          onPress={() => showUndoToast('Reapplied', actions.reapplySunscreen())}
+        />
         <Button label="Apply" variant="secondary" style={styles.apply} onPress={openApply} />
       </View>
       <View style={[styles.row, styles.secondaryRow]}>
         {secondaryButtons.map(({ icon, ...props }, index) => (
-          <Button key={index} isSmall variant="secondary" icon={width >= 375 ? icon : undefined} style={styles.secondary} {...props} />
+          <Button
+            key={index}
+            isSmall
+            variant="secondary"
+            icon={width >= 375 ? icon : undefined}
+            style={styles.secondary}
+            {...props}
+          />
         ))}
       </View>
       {isWetSheetOpen && <GotWetSheet onClose={() => setIsWetSheetOpen(false)} />}

@@ -13,7 +13,9 @@ function useEndedSession() {
   const formatTime = useTimeFormatter();
   const session = useDerivedState((state) => {
     const latestSession = selectLatestSession(state);
-    return latestSession?.state === 'ended' && state.now - latestSession.endedAt < SUMMARY_RETENTION_MS ? latestSession : null;
+    return latestSession?.state === 'ended' && state.now - latestSession.endedAt < SUMMARY_RETENTION_MS
+      ? latestSession
+      : null;
   });
   return { session, period: session && `${formatTime(session.startedAt)}–${formatTime(session.endedAt)}` };
 }

@@ -11,7 +11,9 @@ const TITLE = 'Still outside?';
 
 function selectDuePrompt(state) {
   const { isPromptDue, promptAt, minutesLeft, expiresAt } = selectOpenSession(state)?.timer ?? {};
-  return isPromptDue ? { promptAt, minutesLeft, expiresAt, uv: getCurrentUv(state.snapshot, state.now).uv } : null;
+  return isPromptDue
+    ? { promptAt, minutesLeft, expiresAt, uv: getCurrentUv(state.snapshot, state.now).uv }
+    : null;
 }
 
 /** Opens while a prompt is due. Closing it is not an answer. */
@@ -25,10 +27,17 @@ export function StillOutsideSheet({ isSuppressed }) {
   if (!prompt || isSuppressed || isOtherSheetOpen || prompt.promptAt === dismissedPromptAt) return null;
 
   const { promptAt, minutesLeft, expiresAt, uv } = prompt;
-  const timerText = minutesLeft > 0 ? `has about ${formatCount(minutesLeft, 'minute')} left` : `ran out at ${formatTime(expiresAt)}`;
+  const timerText =
+    minutesLeft > 0
+      ? `has about ${formatCount(minutesLeft, 'minute')} left`
+      : `ran out at ${formatTime(expiresAt)}`;
   const uvText = uv === null ? '' : `, and UV is ${uv}, ${describeUvLevel(uv)}`;
   return (
-    <Sheet title={TITLE} message={`Your sunscreen ${timerText}${uvText}.`} onClose={() => setDismissedPromptAt(promptAt)}>
+    <Sheet
+      title={TITLE}
+      message={`Your sunscreen ${timerText}${uvText}.`}
+      onClose={() => setDismissedPromptAt(promptAt)}
+    >
       <Button label="Reapply now" onPress={() => showUndoToast('Reapplied', actions.reapplySunscreen())} />
       <Button label="Yes" variant="outline" onPress={actions.confirmExposure} />
       <Button label="I’m inside" variant="outline" onPress={actions.pauseSession} />

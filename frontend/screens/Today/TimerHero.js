@@ -16,13 +16,20 @@ function getStatusText(session, outlookText, formatTime) {
   const note = describeTimerChange(lastChange);
   if (session.state === 'active') {
     const { sunscreenName, activity } = session.applications.at(-1);
-    return { headline: `Reapply at ${formatTime(expiresAt)}`, detail: ` · ${sunscreenName} · ${getActivityLabel(activity)}`, note };
+    return {
+      headline: `Reapply at ${formatTime(expiresAt)}`,
+      detail: ` · ${sunscreenName} · ${getActivityLabel(activity)}`,
+      note,
+    };
   }
   if (session.state === 'expired') return { headline: outlookText, note };
   if (canResume && minutesLeft > 0) {
     return { headline: 'You’re inside', detail: ` · Reapply if you go out after ${formatTime(wallLimitAt)}` };
   }
-  return { headline: 'Reapply before you go back out', note: canResume ? note : 'It’s been over 2 hours since you applied.' };
+  return {
+    headline: 'Reapply before you go back out',
+    note: canResume ? note : 'It’s been over 2 hours since you applied.',
+  };
 }
 
 export function TimerHero() {
@@ -30,14 +37,26 @@ export function TimerHero() {
   const formatTime = useTimeFormatter();
   const session = useDerivedState((state) => {
     const openSession = selectOpenSession(state);
-    return openSession && { state: openSession.state, timer: openSession.timer, applications: openSession.applications };
+    return (
+      openSession && {
+        state: openSession.state,
+        timer: openSession.timer,
+        applications: openSession.applications,
+      }
+    );
   });
   const outlook = useDerivedState((state) => getSunOutlook(state, state.now));
   const uvLevel = useAppState(({ snapshot, now }) => describeUvLevel(getCurrentUv(snapshot, now).uv));
   const { headline, detail, note } = getStatusText(session, describeOutlook(outlook, formatTime), formatTime);
 
   return (
-    <TabHeader style={[styles.hero, isWide && styles.wideHero, hasTwoColumns && { minHeight: Math.min(height - 48, 820) }]}>
+    <TabHeader
+      style={[
+        styles.hero,
+        isWide && styles.wideHero,
+        hasTwoColumns && { minHeight: Math.min(height - 48, 820) },
+      ]}
+    >
       <LocationBar />
       <View style={[styles.status, hasTwoColumns && styles.wideStatus]}>
         <ProtectionRing

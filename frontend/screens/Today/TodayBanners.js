@@ -20,10 +20,21 @@ function UvProblemBanner() {
 
   const consequence = hasSnapshot ? 'Showing the saved forecast.' : 'The timer still works.';
   const locationAction = { label: 'Set location', onPress: () => navigation.navigate('Location') };
-  const fetchFailure = { message: `Couldn’t update the UV. ${consequence}`, action: { label: 'Try again', onPress: refreshUv } };
+  const fetchFailure = {
+    message: `Couldn’t update the UV. ${consequence}`,
+    action: { label: 'Try again', onPress: refreshUv },
+  };
   const banners = {
-    noLocation: { icon: 'location-outline', message: 'Choose a city or turn on location to get the UV.', action: locationAction },
-    position: { icon: 'location-outline', message: 'Couldn’t find where you are now.', action: locationAction },
+    noLocation: {
+      icon: 'location-outline',
+      message: 'Choose a city or turn on location to get the UV.',
+      action: locationAction,
+    },
+    position: {
+      icon: 'location-outline',
+      message: 'Couldn’t find where you are now.',
+      action: locationAction,
+    },
     offline: { icon: 'cloud-offline-outline', isNeutral: true, message: `You’re offline. ${consequence}` },
     network: fetchFailure,
     server: fetchFailure,
@@ -43,11 +54,17 @@ export function TodayBanners() {
   return (
     <>
       {hasQuarantinedRecords && (
-        <Banner message="Some saved data was damaged and has been set aside. The rest is intact." action={{ label: 'OK', onPress: dismissQuarantineNotice }} />
+        <Banner
+          message="Some saved data was damaged and has been set aside. The rest is intact."
+          action={{ label: 'OK', onPress: dismissQuarantineNotice }}
+        />
       )}
       <UvProblemBanner />
       <DistanceNotice />
-      <ReminderNotice fireAt={expiresAt} hiddenKinds={expiresAt ? ['openTab'] : ['openTab', 'unavailable', 'undetermined', 'inexactAlarms']} />
+      <ReminderNotice
+        fireAt={expiresAt}
+        hiddenKinds={expiresAt ? ['openTab'] : ['openTab', 'unavailable', 'undetermined', 'inexactAlarms']}
+      />
     </>
   );
 }

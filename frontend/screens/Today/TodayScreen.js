@@ -29,7 +29,9 @@ export function TodayScreen() {
     <TabScreen>
       <TabScrollView
         contentStyle={hasTwoColumns && styles.columns}
-        refreshControl={<RefreshControl refreshing={isPulling} tintColor={theme.primary} onRefresh={handlePull} />}
+        refreshControl={
+          <RefreshControl refreshing={isPulling} tintColor={theme.primary} onRefresh={handlePull} />
+        }
       >
         <View style={hasTwoColumns && styles.heroColumn}>
           <TimerHero />

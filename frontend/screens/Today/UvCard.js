@@ -10,7 +10,14 @@ import { UvBandBadge } from '../../components/UvBandBadge';
 import { useAppState, useDerivedState, useTimeFormatter } from '../../stores/hooks';
 import { useLayout } from '../../styles/useLayout';
 import { UvCurve } from './UvCurve';
-import { createTimeScale, describeDay, describeHour, describeTrend, findNearestHour, listChartHours } from './uvCurveModel';
+import {
+  createTimeScale,
+  describeDay,
+  describeHour,
+  describeTrend,
+  findNearestHour,
+  listChartHours,
+} from './uvCurveModel';
 
 function Footnote({ icon, tone = 'textSecondary', children }) {
   return (
@@ -63,7 +70,11 @@ export function UvCard() {
               Forecast
             </Text>
           )}
-          <Text variant={selectedHour ? 'captionStrong' : 'caption'} tone={selectedHour ? 'text' : 'textSecondary'} align="right">
+          <Text
+            variant={selectedHour ? 'captionStrong' : 'caption'}
+            tone={selectedHour ? 'text' : 'textSecondary'}
+            align="right"
+          >
             {selectedHour ? hourText : trendText}
           </Text>
         </View>
@@ -80,7 +91,15 @@ export function UvCard() {
             getIndexAt={(x, width) => findNearestHour(hours, createTimeScale(hours, width).getTime(x))}
             onSelect={setSelectedIndex}
           >
-            {(width) => <UvCurve day={day} hours={hours} selectedHour={selectedHour} width={width} height={chartHeight} />}
+            {(width) => (
+              <UvCurve
+                day={day}
+                hours={hours}
+                selectedHour={selectedHour}
+                width={width}
+                height={chartHeight}
+              />
+            )}
           </ChartScrubber>
           {canSwitchDay && (
             <Button
@@ -97,13 +116,17 @@ export function UvCard() {
           )}
         </View>
       )}
-      {uv === null && !isLoading && <Footnote icon="information-circle-outline">Without a reading, the timer assumes high UV.</Footnote>}
+      {uv === null && !isLoading && (
+        <Footnote icon="information-circle-outline">Without a reading, the timer assumes high UV.</Footnote>
+      )}
       {staleText && (
         <Footnote icon="time-outline" tone="warning">
           {staleText}
         </Footnote>
       )}
-      {isClearSky && uv !== null && <Footnote icon="sunny-outline">This is the clear-sky UV. It ignores cloud.</Footnote>}
+      {isClearSky && uv !== null && (
+        <Footnote icon="sunny-outline">This is the clear-sky UV. It ignores cloud.</Footnote>
+      )}
     </Card>
   );
 }

@@ -41,12 +41,23 @@ function TimeMarks({ series, scale: { start, end, getX }, getY }) {
       .map((period) => ({ x1: Math.round(getX(period.start)), x2: Math.round(getX(period.end)) })),
   );
   const nowPoint = useDerivedState(({ now }) =>
-    now >= start && now <= end ? { x: Math.round(getX(now)), y: Math.round(getY(interpolateSeries(series, now) ?? 0)) } : null,
+    now >= start && now <= end
+      ? { x: Math.round(getX(now)), y: Math.round(getY(interpolateSeries(series, now) ?? 0)) }
+      : null,
   );
   return (
     <>
       {periods.map((period, index) => (
-        <Line key={index} testID="protected-period" {...period} y1={baseline} y2={baseline} stroke={theme.primary} strokeWidth={6} strokeLinecap="round" />
+        <Line
+          key={index}
+          testID="protected-period"
+          {...period}
+          y1={baseline}
+          y2={baseline}
+          stroke={theme.primary}
+          strokeWidth={6}
+          strokeLinecap="round"
+        />
       ))}
       {nowPoint && <Marker testID="now-marker" {...nowPoint} baseline={baseline} color={theme.text} />}
     </>
@@ -76,7 +87,14 @@ export function UvCurve({ day, hours, selectedHour, width, height }) {
   return (
     <Svg width={width} height={height}>
       <Defs>
-        <LinearGradient id={GRADIENT_ID} gradientUnits="userSpaceOnUse" x1={0} x2={0} y1={getY(0)} y2={getY(gradientTopUv)}>
+        <LinearGradient
+          id={GRADIENT_ID}
+          gradientUnits="userSpaceOnUse"
+          x1={0}
+          x2={0}
+          y1={getY(0)}
+          y2={getY(gradientTopUv)}
+        >
           {UV_BANDS.map(({ id, minUv }) => (
             <Stop key={id} offset={(minUv + 0.7) / gradientTopUv} stopColor={uvBandColors[id].background} />
           ))}
@@ -89,17 +107,40 @@ export function UvCurve({ day, hours, selectedHour, width, height }) {
         right={width}
       />
       <Path d={buildArea(scale)} fill={`url(#${GRADIENT_ID})`} fillOpacity={0.1} />
-      {day.peakHours && <Path testID="peak-hours" d={buildArea(day.peakHours)} fill={`url(#${GRADIENT_ID})`} fillOpacity={0.2} />}
-      <Path d={buildCurve(scale.start, scale.end)} fill="none" stroke={`url(#${GRADIENT_ID})`} strokeWidth={3.5} strokeLinecap="round" />
+      {day.peakHours && (
+        <Path
+          testID="peak-hours"
+          d={buildArea(day.peakHours)}
+          fill={`url(#${GRADIENT_ID})`}
+          fillOpacity={0.2}
+        />
+      )}
+      <Path
+        d={buildCurve(scale.start, scale.end)}
+        fill="none"
+        stroke={`url(#${GRADIENT_ID})`}
+        strokeWidth={3.5}
+        strokeLinecap="round"
+      />
       {hours
-        .filter(({ hour, time }) => hour % labelStep === 2 % labelStep && getX(time) > 24 && getX(time) < width - 16)
+        .filter(
+          ({ hour, time }) =>
+            hour % labelStep === 2 % labelStep && getX(time) > 24 && getX(time) < width - 16,
+        )
         .map(({ time }) => (
           <AxisLabel key={time} x={getX(time)} y={height - 3}>
             {formatTime(time, day.utcOffsetMinutes).replace(':00', is12Hour ? '' : ':00')}
           </AxisLabel>
         ))}
       <TimeMarks series={day.series} scale={scale} getY={getY} />
-      {selectedHour && <Marker x={getX(selectedHour.time)} y={getY(selectedHour.value)} baseline={baseline} color={theme.chartProtected} />}
+      {selectedHour && (
+        <Marker
+          x={getX(selectedHour.time)}
+          y={getY(selectedHour.value)}
+          baseline={baseline}
+          color={theme.chartProtected}
+        />
+      )}
     </Svg>
   );
 }

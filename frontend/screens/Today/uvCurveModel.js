@@ -8,7 +8,12 @@ const PLOT_RIGHT_INSET = 6;
 export function listChartHours({ start, sunrise, sunset, series }) {
   const hasDaylightBounds = sunrise !== null && sunset !== null;
   return Array.from({ length: 25 }, (_, hour) => ({ hour, time: start + hour * HOUR_MS }))
-    .filter(({ hour, time }) => !hasDaylightBounds || (hour >= 8 && hour <= 16) || (time > sunrise - HOUR_MS && time < sunset + HOUR_MS))
+    .filter(
+      ({ hour, time }) =>
+        !hasDaylightBounds ||
+        (hour >= 8 && hour <= 16) ||
+        (time > sunrise - HOUR_MS && time < sunset + HOUR_MS),
+    )
     .map((point) => ({ ...point, value: interpolateSeries(series, point.time) }))
     .filter(({ value }) => value !== null);
 }
@@ -44,8 +49,11 @@ export function describeTrend({ day, isToday, uv, now }, formatTime) {
   if (!isToday) return `Tomorrow ${describePoint(maximum, day, formatTime)}`;
 
   const upcomingMaximum = findSeriesMaximum(day.series.filter(({ time }) => time > now));
-  if (upcomingMaximum && roundUv(upcomingMaximum.value) > uv) return `Rising to ${describePoint(upcomingMaximum, day, formatTime)}`;
-  return uv >= roundUv(maximum.value) ? 'At today’s peak' : `Peak was ${describePoint(maximum, day, formatTime)}`;
+  if (upcomingMaximum && roundUv(upcomingMaximum.value) > uv)
+    return `Rising to ${describePoint(upcomingMaximum, day, formatTime)}`;
+  return uv >= roundUv(maximum.value)
+    ? 'At today’s peak'
+    : `Peak was ${describePoint(maximum, day, formatTime)}`;
 }
 
 /** Returns the curve's text equivalent. */
