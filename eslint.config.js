@@ -34,6 +34,8 @@ export default defineConfig([
     files: ['{backend,bench,dev,scripts,test}/**', 'frontend/plugins/**', '**/*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },
+  // Playwright reads a fixture's dependencies from its destructured parameter, even when there are none.
+  { files: ['test/{e2e,screenshots}/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['test/frontend/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['{frontend,backend}/**/*.js'],

@@ -1,0 +1,37 @@
+import { createClient } from '../../frontend/api/client';
+import { createClock } from '../../frontend/services/clock';
+import { API_URL } from '../../frontend/services/settings';
+import { createFakeBilling } from './billing';
+import { devClient, sendSimulationToBackend, useSimulation } from './simulation';
+
+function createSimulatedClient() {
+  const client = createClient(API_URL);
+  client.interceptors.request.use(async (request) => {
+    if (useSimulation.getState().isNetworkFailing) throw new Error('Simulated network failure.');
+    // The dev backend forgets the simulation when it restarts.
+    await sendSimulationToBackend();
+    return request;
+  });
+  return client;
+}
+
+function createFakeIdentity() {
+  return {
+    providers: ['apple', 'google'],
+    async requestIdToken(provider) {
+      const nonce = crypto.randomUUID();
+      await sendSimulationToBackend();
+      return { ...(await devClient.post('/id-token', { provider, nonce })), nonce };
+    },
+  };
+}
+
+export function createFakes() {
+  const clock = { ...createClock(), getNow: () => Date.now() + useSimulation.getState().clockOffsetMs };
+  return {
+    billing: createFakeBilling({ clock }),
+    client: createSimulatedClient(),
+    clock,
+    identity: createFakeIdentity(),
+  };
+}
