@@ -6,6 +6,7 @@ import { gradientTheme, radii, SurfaceThemeContext } from '../styles/theme';
 import { useLayout } from '../styles/useLayout';
 import { Button } from './Button';
 import { Text } from './Text';
+import { useReducedMotion } from './useReducedMotion';
 
 // Clears both the bottom bar and a screen's footer button.
 const BOTTOM_OFFSET = 84;
@@ -49,12 +50,14 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : 200;
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      animationConfig={{ type: 'timing', duration }}
     />
   );
 }

@@ -1,12 +1,26 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CitySearch } from '../../components/CitySearch';
 import { DeviceLocationButton } from '../../components/DeviceLocationButton';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
 import { useActions, useAppState } from '../../stores/hooks';
+import { ringColors } from '../../styles/palette';
 import { StepFrame } from './StepFrame';
+
+function RingIllustration({ icon, ...props }) {
+  return (
+    <View style={styles.illustration}>
+      <ProgressRing size={168} {...props}>
+        <Icon name={icon} size={64} />
+      </ProgressRing>
+    </View>
+  );
+}
 
 export function LocationStep({ frameProps, onDone }) {
   const { selectCity } = useActions();
@@ -35,6 +49,7 @@ export function LocationStep({ frameProps, onDone }) {
   return (
     <StepFrame
       {...frameProps}
+      illustration={<RingIllustration icon="navigate" percent={78} color={ringColors.green} />}
       title="See the UV where you are"
       message="UV changes with where you are, and it sets how long your timer runs."
       footer={
@@ -76,6 +91,7 @@ export function NotificationsStep({ frameProps, onDone }) {
   return (
     <StepFrame
       {...frameProps}
+      illustration={<RingIllustration icon="notifications" percent={14} color={ringColors.amber} />}
       title="Get a nudge in time"
       message="Reapply straight from the notification, without opening the app."
       footer={
@@ -109,3 +125,7 @@ export function NotificationsStep({ frameProps, onDone }) {
     </StepFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { alignItems: 'center', paddingTop: 16, paddingBottom: 28 },
+});

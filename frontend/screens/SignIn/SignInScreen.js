@@ -1,5 +1,4 @@
 import { useAppState } from '../../stores/hooks';
-import { openTab } from '../../navigation/tabs';
 import { selectOnboardingStep } from '../../stores/selectors';
 import { SignInView } from './SignInView';
 
@@ -8,8 +7,9 @@ export function SignInScreen({ navigation }) {
 
   // Signing in can replace the profile, and with it the set of routes.
   function handleSignedIn() {
-    if (navigation.getState().routeNames.includes('Today')) openTab(navigation, 'Today');
-    else navigation.reset({ routes: [{ name: 'Onboarding' }] });
+    if (!navigation.getState().routeNames.includes('Today'))
+      navigation.reset({ routes: [{ name: 'Onboarding' }] });
+    else if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

@@ -43,7 +43,7 @@ export function SessionButtons({ session }) {
       onPress: () => setIsWetSheetOpen(true),
     },
     isPaused
-      ? { label: 'Back outside', icon: 'sunny-outline', variant: 'white', onPress: actions.resumeSession }
+      ? { label: 'Back outside', variant: 'white', onPress: actions.resumeSession }
       : { label: 'I’m inside', icon: 'home-outline', onPress: actions.pauseSession },
     { label: 'End session', icon: 'stop-circle-outline', onPress: handleEnd },
   ].slice(isPaused && !canResume ? 2 : 0);
