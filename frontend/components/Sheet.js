@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { radii, SurfaceThemeContext, useSchemeTheme } from '../styles/theme';
 import { useLayout } from '../styles/useLayout';
 import { IconButton } from './Button';
+import { createGuardedHandler } from './tapGuard';
 import { Text } from './Text';
 import { useReducedMotion } from './useReducedMotion';
 
@@ -48,7 +49,12 @@ export function Sheet({ title, message, onClose, children }) {
             { backgroundColor: theme.scrim, paddingTop: insets.top + 16 },
           ]}
         >
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={createGuardedHandler(onClose)}
+          />
           <Animated.View
             style={[
               styles.panel,

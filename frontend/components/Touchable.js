@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { MIN_TARGET_SIZE } from '../styles/theme';
+import { createGuardedHandler } from './tapGuard';
 
 /** The base of every control: a thumb-sized target with pressed, hovered and disabled states. */
 export function Touchable({ role = 'button', disabled, onPress, style, ...props }) {
@@ -14,7 +15,7 @@ export function Touchable({ role = 'button', disabled, onPress, style, ...props 
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={createGuardedHandler(onPress)}
       onKeyDown={role === 'button' ? undefined : handleKeyDown}
       style={({ pressed, hovered }) => [
         styles.target,

@@ -103,5 +103,5 @@ export function createLifecycleActions(context) {
     return resumeApp();
   }
 
-  return { startApp, resumeApp, loadState, handleCommand };
+  return { getNow: () => services.clock.getNow(), startApp, resumeApp, loadState, handleCommand };
 }

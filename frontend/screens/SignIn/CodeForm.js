@@ -8,19 +8,30 @@ import { useActions } from '../../stores/hooks';
 import { CodeInput } from './CodeInput';
 import { SIGN_IN_ERROR_MESSAGES } from './errorMessages';
 
-const RESEND_DELAY_SECONDS = 30;
+const RESEND_DELAY_MS = 30 * SECOND_MS;
+
+/** Reads the clock on each tick, because timers stop while the user is in the mail app. */
+function useResendCountdown() {
+  const { getNow } = useActions();
+  const [sentAt, setSentAt] = useState(getNow);
+  const [now, setNow] = useState(sentAt);
+  const secondsLeft = Math.ceil((RESEND_DELAY_MS - Math.max(0, now - sentAt)) / SECOND_MS);
+  const isCounting = secondsLeft > 0;
+
+  useEffect(() => {
+    if (!isCounting) return;
+    const intervalId = setInterval(() => setNow(getNow()), SECOND_MS);
+    return () => clearInterval(intervalId);
+  }, [getNow, isCounting]);
+
+  return { secondsLeft, restartCountdown: () => setSentAt(getNow()) };
+}
 
 export function CodeForm({ email, onChangeEmail, onSignedIn }) {
   const actions = useActions();
   const { isBusy, error, runRequest } = useRequest(SIGN_IN_ERROR_MESSAGES);
   const [code, setCode] = useState('');
-  const [secondsLeft, setSecondsLeft] = useState(RESEND_DELAY_SECONDS);
-
-  useEffect(() => {
-    if (secondsLeft === 0) return;
-    const timeoutId = setTimeout(() => setSecondsLeft(secondsLeft - 1), SECOND_MS);
-    return () => clearTimeout(timeoutId);
-  }, [secondsLeft]);
+  const { secondsLeft, restartCountdown } = useResendCountdown();
 
   async function handleChange(digits) {
     if (isBusy) return;
@@ -32,7 +43,7 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }) {
 
   function handleResend() {
     setCode('');
-    runRequest(() => actions.requestSignInCode(email).then(() => setSecondsLeft(RESEND_DELAY_SECONDS)));
+    runRequest(() => actions.requestSignInCode(email).then(restartCountdown));
   }
 
   const resendLabel = secondsLeft > 0 ? `Send a new code in ${secondsLeft} s` : 'Send a new code';
