@@ -142,6 +142,7 @@ export function createCitySearchService({ database }) {
         ...exactMatches.slice(0, RESERVED_EXACT_MATCH_COUNT),
       );
     }
+    if (exactMatches.some(({ qualifier }) => qualifier.length > 1)) return matches;
     // A correction is listed only if it is far better known than what the text already matches.
     const bestWeight = matches[0]?.weight ?? 0;
     const typoMatches = (await findTypoMatches(foldedText)).filter(({ weight }) => weight > bestWeight);

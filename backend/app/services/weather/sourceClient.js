@@ -54,13 +54,10 @@ export function createSourceClient({ source, clock, logger }) {
       };
       if (queue.size >= MAX_QUEUE_SIZE) return skipSource();
       const queueTimer = setTimeout(skipSource, QUEUE_TIMEOUT_MS);
-      queue.add(
-        async () => {
-          clearTimeout(queueTimer);
-          if (!isSkipped) resolve(await callSource(center, { now, period, signal }));
-        },
-        { priority: performance.now() },
-      );
+      queue.add(async () => {
+        clearTimeout(queueTimer);
+        if (!isSkipped) resolve(await callSource(center, { now, period, signal }));
+      });
     });
   }
 

@@ -1,10 +1,14 @@
 import { roundCoordinates } from '@noonring/core';
+import { LRUCache } from 'lru-cache';
 import { createForecastCache } from './forecastCache.js';
 import { createSnapshotTemplate, getPeriod, renderSnapshot } from './snapshot.js';
 
+// A template is larger than its forecast and needs no upstream call, so only the busiest cells keep one.
+const MAX_TEMPLATE_COUNT = 500;
+
 export function createUvService({ weatherSources, citySearch, locations, clock, logger }) {
   const forecastCache = createForecastCache({ weatherSources, clock, logger });
-  const templatesByCell = new WeakMap();
+  const templatesByCell = new LRUCache({ max: MAX_TEMPLATE_COUNT });
 
   function getTemplate(cell, timeZone, now) {
     const period = getPeriod(now);
