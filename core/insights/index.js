@@ -1,1 +1,3 @@
-export {};
+export * from './history.js';
+export * from './periods.js';
+export * from './totals.js';

@@ -1,1 +1,3 @@
-export {};
+export * from './errors.js';
+export * from './exportFile.js';
+export * from './importPlan.js';
