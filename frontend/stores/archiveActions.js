@@ -55,10 +55,10 @@ export function createArchiveActions({ store, repository, archive, actions }) {
     );
   }
 
-  return {
-    loadArchive,
-    reloadArchive,
-    archiveOldSessions,
-    archiveEndedSessions: () => archiveSessionsUntil(({ state }) => state !== 'ended'),
-  };
+  /** Archives the ended sessions that started at or before `maxStartedAt`. */
+  function archiveEndedSessions(maxStartedAt = Infinity) {
+    return archiveSessionsUntil(({ state, startedAt }) => state !== 'ended' || startedAt > maxStartedAt);
+  }
+
+  return { loadArchive, reloadArchive, archiveOldSessions, archiveEndedSessions };
 }
