@@ -51,6 +51,8 @@ export function createDatabase(url) {
   const pool = new pg.Pool({
     ...getConnectionOptions(url),
     query_timeout: QUERY_TIMEOUT_MS,
+    // Releases the row locks of a transaction whose connection was lost without the server noticing.
+    idle_in_transaction_session_timeout: 2 * QUERY_TIMEOUT_MS,
     keepAlive: true,
   });
   pool

@@ -122,6 +122,17 @@ test('two instances share the limit of five codes per email', async (context) =>
   await requestCode(instances[0].url, createEmail());
 });
 
+test('an email gets at most 20 codes a day', async (context) => {
+  const api = await startApi(context);
+  const email = createEmail();
+  for (let round = 0; round < 4; round++) {
+    await runConcurrently(5, () => api.post('/auth/code/request', { email }));
+    await database.query(`UPDATE rate_limits SET expire = 0 WHERE key LIKE 'email-burst:%'`);
+  }
+  assert.equal(smtpServer.messages.filter(({ to }) => to === email).length, 20);
+  assertError(await api.post('/auth/code/request', { email }), 429, 'rate_limited');
+});
+
 test('limits code requests per IPv6 network behind a trusted proxy', async (context) => {
   const api = await startApi(context, { environment: { TRUST_PROXY: 'loopback' } });
   const requestFrom = (address) =>
