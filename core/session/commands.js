@@ -36,5 +36,5 @@ export function buildCommandEvent(state, command, now) {
     return selection && { id, timestamp, ...buildAppliedEvent(state, { ...selection, source }, timestamp) };
   }
   const isOutdated = Boolean(applicationId) && !(session && hasTargetApplication(session));
-  return type in EVENT_TYPES && !isOutdated ? { id, timestamp, type: EVENT_TYPES[type] } : null;
+  return Object.hasOwn(EVENT_TYPES, type) && !isOutdated ? { id, timestamp, type: EVENT_TYPES[type] } : null;
 }

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useSchemeTheme } from '../styles/theme';
+import { useLayout } from '../styles/useLayout';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -7,6 +8,7 @@ import { Text } from './Text';
 
 /** An inline notice. `action` is `{ label, onPress }` and names the next step. */
 export function Banner({ icon = 'alert-circle-outline', message, action, isNeutral }) {
+  const { hasLargeText } = useLayout();
   const theme = useSchemeTheme();
   return (
     <Card
@@ -14,7 +16,7 @@ export function Banner({ icon = 'alert-circle-outline', message, action, isNeutr
       style={[styles.banner, { backgroundColor: isNeutral ? theme.subtle : theme.warningBackground }]}
     >
       <Icon name={icon} size={20} tone={isNeutral ? 'textSecondary' : 'warning'} />
-      <Text variant="caption" style={styles.message}>
+      <Text variant="caption" style={[styles.message, hasLargeText && styles.fullWidthMessage]}>
         {message}
       </Text>
       {action && <Button isSmall variant="text" style={styles.action} {...action} />}
@@ -32,5 +34,6 @@ const styles = StyleSheet.create({
     boxShadow: 'none',
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 130, paddingVertical: 8 },
+  fullWidthMessage: { flexBasis: '80%' },
   action: { marginLeft: 'auto', marginRight: -10 },
 });

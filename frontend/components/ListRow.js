@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../styles/useLayout';
 import { Icon } from './Icon';
 import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
@@ -6,12 +7,13 @@ import { Touchable } from './Touchable';
 
 /** A row of a card. `children` is its control; without one, a row with `onPress` shows a chevron. */
 export function ListRow({ icon, label, description, value, tone, onPress, children, ...props }) {
+  const { hasLargeText } = useLayout();
   const Container = onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...(onPress && { onPress })} {...props}>
       {icon && <Icon name={icon} tone={tone ?? 'primary'} />}
       <View style={styles.content}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, description && !hasLargeText && styles.wrappingLabels]}>
           <Text variant="label" tone={tone}>
             {label}
           </Text>
@@ -53,7 +55,8 @@ const styles = StyleSheet.create({
     columnGap: 10,
     rowGap: 4,
   },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  labels: { flexGrow: 1, flexShrink: 1 },
+  wrappingLabels: { flexBasis: 100 },
   value: { flexShrink: 1 },
   indicator: { pointerEvents: 'none' },
 });

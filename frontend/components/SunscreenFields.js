@@ -11,27 +11,33 @@ const WATER_RESISTANCE_OPTIONS = WATER_RESISTANCES.map((value) => ({
 
 /** The values printed on a bottle. `form` comes from `useForm(sunscreenFormSchema, …)`. */
 export function SunscreenFields({ form, isReadOnly = false }) {
-  const spfProps = form.getInputProps('spf');
+  const [nameProps, spfProps] = ['name', 'spf'].map((name) => ({
+    ...form.getInputProps(name),
+    editable: !isReadOnly,
+    isErrorExternal: true,
+  }));
   return (
     <View style={styles.fields}>
       <View style={styles.row}>
         <TextField
           label="Name"
           placeholder="Beach bottle"
-          editable={!isReadOnly}
+
           style={styles.name}
-          {...form.getInputProps('name')}
+          {...nameProps}
         />
         <TextField
           label="SPF"
           inputMode="numeric"
           selectTextOnFocus
-          editable={!isReadOnly}
+
           style={styles.spf}
           {...spfProps}
         />
       </View>
-      <Text variant="captionStrong" tone="textSecondary">
+      <ErrorText message={nameProps.error} />
+      <ErrorText message={spfProps.error} />
+      <Text style={styles.label} variant="captionStrong" tone="textSecondary">
         Water resistance on the label
       </Text>
       <ChipGroup
@@ -46,7 +52,8 @@ export function SunscreenFields({ form, isReadOnly = false }) {
 
 const styles = StyleSheet.create({
   fields: { gap: 6 },
-  row: { flexDirection: 'row', gap: 10, marginBottom: 6 },
+  row: { flexDirection: 'row', gap: 10 },
+  label: { marginTop: 6 },
   name: { flex: 5 },
   spf: { flex: 3 },
 });

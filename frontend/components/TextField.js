@@ -6,8 +6,8 @@ import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** A pill input with its label above, an optional icon cap, and its error below. */
-export function TextField({ label, icon, error, style, onBlur, ...props }) {
+/** A pill input with its label above, an optional icon cap, and its error below unless `isErrorExternal`. */
+export function TextField({ label, icon, error, isErrorExternal, style, onBlur, ...props }) {
   const theme = useSchemeTheme();
   const surfaceTheme = useTheme();
   const errorId = useId();
@@ -39,7 +39,7 @@ export function TextField({ label, icon, error, style, onBlur, ...props }) {
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          aria-describedby={error ? errorId : undefined}
+          aria-describedby={error && !isErrorExternal ? errorId : undefined}
           maxFontSizeMultiplier={2}
           placeholderTextColor={theme.textSecondary}
           style={[styles.input, { color: theme.text }]}
@@ -48,7 +48,7 @@ export function TextField({ label, icon, error, style, onBlur, ...props }) {
           {...props}
         />
       </View>
-      <ErrorText id={errorId} message={error} />
+      {!isErrorExternal && <ErrorText id={errorId} message={error} />}
     </View>
   );
 }

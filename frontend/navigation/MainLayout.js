@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { StillOutsideSheet } from '../screens/Today/StillOutsideSheet';
 import { useActions, useAppState } from '../stores/hooks';
 import { useLayout } from '../styles/useLayout';
+import { usePreloadedScreens } from './lazyScreen';
 import { Sidebar } from './Sidebar';
 import { isTab, openTab } from './tabs';
 
@@ -22,6 +23,7 @@ export function MainLayout({ state, navigation, children }) {
   const { onNotificationOpen } = useActions();
   const routeNames = state.routes.slice(0, state.index + 1).map(({ name }) => name);
 
+  usePreloadedScreens();
   useSignInOnExpiry(navigation);
   useEffect(() => onNotificationOpen(() => openTab(navigation, 'Today')), [navigation, onNotificationOpen]);
 

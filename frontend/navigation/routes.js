@@ -4,8 +4,6 @@ import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { TodayScreen } from '../screens/Today/TodayScreen';
 import { createLazyScreen } from './lazyScreen';
 
-const loadSecondaryScreen = (exportName) => createLazyScreen(() => import('./secondaryScreens'), exportName);
-
 const SIGN_IN_ROUTE = { name: 'SignIn', path: 'sign-in', title: 'Sign in', component: SignInScreen };
 
 export const ONBOARDING_ROUTES = [
@@ -30,5 +28,5 @@ export const MAIN_ROUTES = [
     { name: 'Location', path: 'location', title: 'Location' },
     { name: 'Article', path: 'about/:articleId', title: 'About' },
     { name: 'Paywall', path: 'plus', title: 'Plus', isModal: true },
-  ].map((route) => ({ ...route, component: loadSecondaryScreen(`${route.name}Screen`) })),
+  ].map((route) => ({ ...route, component: createLazyScreen(`${route.name}Screen`) })),
 ];

@@ -1,4 +1,4 @@
-import { DEVICE_RECORDS, getRecordKey } from './persistence/records';
+import { getRecordKey } from './persistence/records';
 
 export function createAccountActions({ store, services, repository, actions }) {
   const { api, identity } = services;
@@ -41,7 +41,7 @@ export function createAccountActions({ store, services, repository, actions }) {
   async function leaveAccount() {
     actions.endSession();
     await actions.switchAccount(null);
-    await actions.saveRecords({ onboarding: DEVICE_RECORDS.onboarding.defaultValue });
+    await actions.restartOnboarding();
   }
 
   async function signOut() {

@@ -1,5 +1,6 @@
 import { getNextUpdatedAt, PROFILE_DEFAULTS, profileSchema } from '@noonring/core';
 import * as v from 'valibot';
+import { DEVICE_RECORDS } from './persistence/records';
 
 export function createProfileActions({ store, services, actions }) {
   function saveProfile(buildChanges) {
@@ -22,6 +23,7 @@ export function createProfileActions({ store, services, actions }) {
     saveOnboardingProfile: (fields) => saveProfile((updatedAt) => ({ ...fields, onboardedAt: updatedAt })),
     updateOnboarding: (changes) =>
       actions.saveRecords({ onboarding: { ...store.getState().onboarding, ...changes } }),
+    restartOnboarding: () => actions.saveRecords({ onboarding: DEVICE_RECORDS.onboarding.defaultValue }),
     updatePreferences: (changes) =>
       actions.saveRecords({ preferences: { ...store.getState().preferences, ...changes } }),
   };

@@ -11,6 +11,7 @@ export function useLayout() {
     width,
     height,
     isNarrow: width < 360,
+    isShort: height < 780,
     isWide: width >= 768,
     hasTwoColumns: width >= 1080,
     hasLargeText: fontScale * BROWSER_FONT_SCALE > 1.3,

@@ -39,7 +39,7 @@ test('acceptance 8: offline with a 4-hour-old snapshot, Today shows the cached U
   await expect(app.getHeading('UV 6')).toBeVisible();
   await context.setOffline(true);
   await clock.advanceMinutes(4 * 60);
-  await expect(app.getText('Stale: the last reading was UV 6, 4 hours ago.')).toBeVisible();
+  await expect(app.getText('Stale: 4 hours ago the reading was UV 6.')).toBeVisible();
   await expect(app.getText('You’re offline')).toBeVisible();
 });
 

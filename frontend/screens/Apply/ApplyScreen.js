@@ -15,8 +15,9 @@ import { openTab } from '../../navigation/tabs';
 import { useOpenNewSunscreen } from '../../navigation/useOpenNewSunscreen';
 import { useActions, useDerivedState } from '../../stores/hooks';
 import { selectDefaultSunscreen, selectSunscreens } from '../../stores/selectors';
+import { useLayout } from '../../styles/useLayout';
 import { AppliedAtPicker } from './AppliedAtPicker';
-import { TimerPreview } from './TimerPreview';
+import { TimerPreview, TimerSummary } from './TimerPreview';
 
 function SectionTitle({ children }) {
   return (
@@ -29,6 +30,7 @@ function SectionTitle({ children }) {
 /** The `sunscreenId` route parameter holds the selection, so the editor can return a new sunscreen through it. */
 export function ApplyScreen({ navigation, route }) {
   const actions = useActions();
+  const { isShort, isWide, hasLargeText } = useLayout();
   const showUndoToast = useUndoToast();
   const openNewSunscreen = useOpenNewSunscreen();
   const sunscreens = useDerivedState(selectSunscreens);
@@ -44,6 +46,8 @@ export function ApplyScreen({ navigation, route }) {
     defaultSunscreen;
   const activity = selectedActivity ?? selectedSunscreen.defaultActivity;
   const previewSunscreen = hasSavedSunscreen ? selectedSunscreen : form.output;
+  const timerProps = { sunscreen: previewSunscreen, activity, appliedAt };
+  const isPreviewOutOfView = (isShort && !isWide) || hasLargeText || sunscreens.length > 1;
   const openEditor = (sunscreenId) => navigation.navigate('SunscreenEditor', { sunscreenId });
 
   function startTimer(sunscreen) {
@@ -59,7 +63,16 @@ export function ApplyScreen({ navigation, route }) {
   }
 
   return (
-    <StackScreen isModal title="Apply" footer={<Button label="Start" onPress={handleStart} />}>
+    <StackScreen
+      isModal
+      title="Apply"
+      footer={
+        <>
+          {previewSunscreen && isPreviewOutOfView && <TimerSummary {...timerProps} />}
+          <Button label="Start" onPress={handleStart} />
+        </>
+      }
+    >
       <DistanceNotice />
       <ActiveSunscreenNotice />
       <SectionTitle>{hasSavedSunscreen ? 'Sunscreen' : 'Check your sunscreen'}</SectionTitle>
@@ -93,9 +106,7 @@ export function ApplyScreen({ navigation, route }) {
       <SectionTitle>Activity</SectionTitle>
       <ActivityPicker value={activity} onChange={setSelectedActivity} />
       <AppliedAtPicker value={appliedAt} onChange={setAppliedAt} />
-      {previewSunscreen && (
-        <TimerPreview sunscreen={previewSunscreen} activity={activity} appliedAt={appliedAt} />
-      )}
+      {previewSunscreen && <TimerPreview {...timerProps} />}
     </StackScreen>
   );
 }

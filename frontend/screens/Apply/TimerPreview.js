@@ -54,7 +54,7 @@ function ReasonRow({ label, value }) {
   );
 }
 
-export function TimerPreview({ sunscreen: { spf, waterResistance }, activity, appliedAt }) {
+function useTimerEstimate({ sunscreen: { spf, waterResistance }, activity, appliedAt }) {
   const formatTime = useTimeFormatter();
   const now = useAppState((state) => state.now);
   const skinType = useAppState(({ profile }) => profile.skinType);
@@ -63,7 +63,22 @@ export function TimerPreview({ sunscreen: { spf, waterResistance }, activity, ap
   const { durationMin, adjustments } = explainDuration(parameters);
   const expiresAt = (appliedAt ?? now) + durationMin * MINUTE_MS;
   const hasRunOut = expiresAt <= now;
+  const expiryText = `${hasRunOut ? 'Ran out at' : 'Reapply at'} ${formatTime(expiresAt)}`;
+  return { parameters, durationMin, adjustments, expiresAt, hasRunOut, expiryText };
+}
 
+/** One line above Start, for layouts in which the full preview begins out of view. */
+export function TimerSummary(props) {
+  const { durationMin, expiryText } = useTimerEstimate(props);
+  return (
+    <Text variant="label" align="center">
+      {durationMin} min · {expiryText}
+    </Text>
+  );
+}
+
+export function TimerPreview(props) {
+  const { parameters, durationMin, adjustments, expiresAt, hasRunOut, expiryText } = useTimerEstimate(props);
   return (
     <>
       <Gradient role="group" aria-label="Timer" style={styles.card}>
@@ -72,7 +87,7 @@ export function TimerPreview({ sunscreen: { spf, waterResistance }, activity, ap
             {durationMin} min
           </Text>
           <Text variant="label" tone={hasRunOut ? 'danger' : 'primary'}>
-            {hasRunOut ? 'Ran out at' : 'Reapply at'} {formatTime(expiresAt)}
+            {expiryText}
           </Text>
         </View>
         <ReasonRow label="Standard interval" value={BASE_DURATION_MIN} />
@@ -85,7 +100,7 @@ export function TimerPreview({ sunscreen: { spf, waterResistance }, activity, ap
         ))}
         <Text variant="caption" tone="textSecondary" style={styles.note}>
           An estimate. Apply {APPLICATION_LEAD_MIN} minutes before you go out.
-          {isSweatActivity(activity) && ` ${describeSweatLimit(parameters)}`}
+          {isSweatActivity(parameters.activity) && ` ${describeSweatLimit(parameters)}`}
         </Text>
       </Gradient>
       {!hasRunOut && <ReminderNotice fireAt={expiresAt} />}

@@ -10,9 +10,11 @@ import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
 import { useActions, useAppState } from '../../stores/hooks';
 import { ringColors } from '../../styles/palette';
+import { useLayout } from '../../styles/useLayout';
 import { StepFrame } from './StepFrame';
 
 function RingIllustration({ icon, ...props }) {
+  if (useLayout().isShort) return null;
   return (
     <View style={styles.illustration}>
       <ProgressRing size={168} {...props}>

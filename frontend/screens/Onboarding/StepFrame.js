@@ -6,12 +6,28 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { Text } from '../../components/Text';
 import { palette } from '../../styles/palette';
 import { gradientTheme } from '../../styles/theme';
+import { useLayout } from '../../styles/useLayout';
 
 const STEP_COUNT = 5;
 
 /** Light text sits on the dark gradient. Only the footer's buttons reach the mint end. */
 export function StepFrame({ stepIndex, onBack, illustration, title, message, footer, children }) {
   const insets = useSafeAreaInsets();
+  const { isShort, hasLargeText } = useLayout();
+  // On a short screen the buttons would start out of view.
+  const isFooterPinned = isShort && !hasLargeText;
+  const footerView = (
+    <Gradient
+      name="onboardingFooter"
+      style={[
+        isFooterPinned ? styles.pinnedFooter : styles.footer,
+        { paddingBottom: insets.bottom + (isShort ? 14 : 24) },
+      ]}
+    >
+      <View style={styles.column}>{footer}</View>
+    </Gradient>
+  );
+
   return (
     <ScreenFrame hasDarkTop style={[styles.frame, { paddingTop: insets.top }]}>
       <ScrollView
@@ -19,7 +35,7 @@ export function StepFrame({ stepIndex, onBack, illustration, title, message, foo
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
       >
-        <Gradient name="onboarding" style={styles.top}>
+        <Gradient name="onboarding" style={[styles.top, isFooterPinned && styles.fullHeightTop]}>
           <View style={styles.column}>
             <View aria-hidden style={styles.progress}>
               {Array.from({ length: STEP_COUNT }, (_, index) => (
@@ -44,10 +60,9 @@ export function StepFrame({ stepIndex, onBack, illustration, title, message, foo
             {children}
           </View>
         </Gradient>
-        <Gradient name="onboardingFooter" style={[styles.footer, { paddingBottom: insets.bottom + 24 }]}>
-          <View style={styles.column}>{footer}</View>
-        </Gradient>
+        {!isFooterPinned && footerView}
       </ScrollView>
+      {isFooterPinned && footerView}
     </ScreenFrame>
   );
 }
@@ -56,6 +71,8 @@ const styles = StyleSheet.create({
   frame: { backgroundColor: palette.navy },
   scrollContent: { flexGrow: 1 },
   top: { paddingTop: 24 },
+  fullHeightTop: { flexGrow: 1, paddingBottom: 12 },
+  pinnedFooter: { paddingTop: 14 },
   column: { width: '100%', maxWidth: 520, alignSelf: 'center', gap: 10, paddingHorizontal: 20 },
   progress: { flexDirection: 'row', gap: 8 },
   segment: { flex: 1, height: 5, borderRadius: 3, backgroundColor: gradientTheme.border },

@@ -6,17 +6,19 @@ import { DISCLAIMER } from '../../components/disclaimer';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
 import { useAppState } from '../../stores/hooks';
+import { useLayout } from '../../styles/useLayout';
 import { StepFrame } from './StepFrame';
 
 export function WelcomeStep({ frameProps, onDone }) {
   const navigation = useNavigation();
+  const { isShort } = useLayout();
   const isSignedIn = useAppState(({ account }) => Boolean(account?.token));
   return (
     <StepFrame
       {...frameProps}
       illustration={
-        <View style={styles.brand}>
-          <Logo size={132} />
+        <View style={[styles.brand, isShort && styles.compactBrand]}>
+          <Logo size={isShort ? 52 : 132} />
           <Text variant="display">Noonring</Text>
         </View>
       }
@@ -44,4 +46,5 @@ export function WelcomeStep({ frameProps, onDone }) {
 
 const styles = StyleSheet.create({
   brand: { alignItems: 'center', gap: 12, paddingVertical: 40 },
+  compactBrand: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 12 },
 });

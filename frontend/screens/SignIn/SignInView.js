@@ -15,7 +15,7 @@ import { EmailForm } from './EmailForm';
 export function SignInView({ onDone, onSkip = onDone, skipLabel = 'Skip for now' }) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const { isWide, height } = useLayout();
+  const { isWide, isShort } = useLayout();
   const accountEmail = useAppState(({ account }) => account?.email ?? '');
   const [{ email, isCodeSent }, setRequest] = useState({ email: accountEmail, isCodeSent: false });
 
@@ -26,8 +26,8 @@ export function SignInView({ onDone, onSkip = onDone, skipLabel = 'Skip for now'
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, isWide && styles.wideContent]}
       >
-        <View style={[styles.brand, isWide && styles.half, height < 720 && styles.compactBrand]}>
-          <Logo size={isWide ? 200 : Math.min(112, height / 7.5)} />
+        <View style={[styles.brand, isWide && styles.half, isShort && styles.compactBrand]}>
+          <Logo size={isWide ? 200 : isShort ? 72 : 112} />
           <Text variant="display" tone="primary">
             Noonring
           </Text>

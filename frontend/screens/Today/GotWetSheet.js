@@ -18,7 +18,7 @@ function describeEffect(state, kind) {
   if (!session || kind === 'towel') return 'Ends your protection now';
   const { limitMin } = buildWetEvent(state, { kind, application: session.applications.at(-1) }, state.now);
   return limitMin < session.timer.minutesLeft
-    ? `Shortens your timer to ${limitMin} min`
+    ? `Cuts your timer to ${limitMin} min`
     : 'Your timer already allows for this';
 }
 

@@ -33,7 +33,7 @@ function getStatusText(session, outlookText, formatTime) {
 }
 
 export function TimerHero() {
-  const { hasTwoColumns, isWide, height } = useLayout();
+  const { hasTwoColumns, hasLargeText, isWide, height } = useLayout();
   const formatTime = useTimeFormatter();
   const session = useDerivedState((state) => {
     const openSession = selectOpenSession(state);
@@ -62,7 +62,7 @@ export function TimerHero() {
         <ProtectionRing
           ring={getRingDisplay(session)}
           caption={session ? `Ran out at ${formatTime(session.timer.expiresAt)}` : `UV is ${uvLevel}`}
-          size={hasTwoColumns ? 314 : 200}
+          size={hasTwoColumns ? 314 : hasLargeText ? 280 : 200}
         />
         <View aria-live="polite">
           <Text variant="label" align="center">

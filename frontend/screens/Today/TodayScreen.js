@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { TabBody, TabScreen, TabScrollView } from '../../components/TabScreen';
 import { useActions } from '../../stores/hooks';
 import { useTheme } from '../../styles/theme';
@@ -52,6 +52,10 @@ export function TodayScreen() {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
-  heroColumn: { width: 420 },
+  heroColumn: {
+    width: 420,
+    alignSelf: 'flex-start',
+    ...Platform.select({ web: { position: 'sticky', top: 24 } }),
+  },
   detailColumn: { flex: 1 },
 });

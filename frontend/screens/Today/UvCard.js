@@ -32,7 +32,7 @@ function Footnote({ icon, tone = 'textSecondary', children }) {
 
 function selectStaleText({ snapshot, now }) {
   if (!getCurrentUv(snapshot, now).isStale) return null;
-  return `Stale: the last reading was UV ${roundUv(snapshot.uvNow)}, ${formatAge(getSnapshotAgeMs(snapshot, now))} ago.`;
+  return `Stale: ${formatAge(getSnapshotAgeMs(snapshot, now))} ago the reading was UV ${roundUv(snapshot.uvNow)}.`;
 }
 
 export function UvCard() {
@@ -134,7 +134,7 @@ export function UvCard() {
 const styles = StyleSheet.create({
   card: { gap: 2, paddingTop: 8, paddingBottom: 6 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, minHeight: 34 },
-  readout: { flexGrow: 1, flexBasis: 110, alignItems: 'flex-end' },
+  readout: { flexGrow: 1, flexBasis: 84, alignItems: 'flex-end' },
   basis: { marginBottom: -2 },
   daySwitch: { position: 'absolute', top: -2, right: -12 },
   footnote: { flexDirection: 'row', gap: 6, paddingVertical: 3 },

@@ -46,7 +46,7 @@ export function describeHour(hour, day, formatTime) {
 export function describeTrend({ day, isToday, uv, now }, formatTime) {
   const maximum = findSeriesMaximum(day.series);
   if (roundUv(maximum.value) === 0) return isToday ? 'Stays at 0 today' : 'Stays at 0 tomorrow';
-  if (!isToday) return `Tomorrow ${describePoint(maximum, day, formatTime)}`;
+  if (!isToday) return `Tomorrow: ${describePoint(maximum, day, formatTime)}`;
 
   const upcomingMaximum = findSeriesMaximum(day.series.filter(({ time }) => time > now));
   if (upcomingMaximum && roundUv(upcomingMaximum.value) > uv)

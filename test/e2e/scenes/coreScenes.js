@@ -28,10 +28,10 @@ export const CORE_SCENES = {
     await app.tapButton('Continue');
     await captureScreen('onboarding-4-location');
     await app.tapButton('Choose a city instead');
-    await app.getField('City').fill('port');
-    await app.getButton(/^Porto Porto/).waitFor();
+    await app.getField('City').fill('porto');
+    await app.getButton(/^Porto .*Portugal/).waitFor();
     await captureScreen('onboarding-4-city');
-    await app.tapButton(/^Porto Porto/);
+    await app.tapButton(/^Porto .*Portugal/);
     await captureScreen('onboarding-5-notifications');
     await app.tapButton('Turn on reminders');
     await app.getField('Email').waitFor();

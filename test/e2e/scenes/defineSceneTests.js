@@ -12,7 +12,7 @@ export function defineSceneTests(inspectScreen) {
         if (scrollToEnd)
           await page
             .getByRole('main')
-            .locator('> div')
+            .locator('div')
             .evaluateAll((elements) =>
               elements.forEach((element) => (element.scrollTop = element.scrollHeight)),
             );
