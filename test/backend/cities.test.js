@@ -56,6 +56,7 @@ for (const [expectedLabel, ...spellings] of [
 for (const [text, expectedLabel] of [
   ['Lisbn', 'Lisbon, Portugal'],
   ['Lodnon', 'London, United Kingdom'],
+  ['Houton', 'Houston, Texas'],
   ['Pariss', 'Paris, France'],
   ['barcelna spain', 'Barcelona, Spain'],
   ['albakerky', 'Albuquerque, New Mexico'],

@@ -12,6 +12,7 @@ const EXACT_MATCH_FACTOR = 10;
 const RESERVED_EXACT_MATCH_COUNT = 2;
 const ALTERNATE_PREFIX_FACTOR = 1 / 10;
 const TYPO_FACTOR = 1 / 20;
+const LIKELY_TYPO_RATIO = 2;
 const MAX_TYPO_SPLIT_COUNT = 3;
 const TYPO_LENGTH_RANGE = { min: 4, max: 24 };
 const TYPO_ALPHABET = [...'abcdefghijklmnopqrstuvwxyz '];
@@ -108,11 +109,11 @@ export function createCitySearchService({ database }) {
     return [];
   }
 
-  /** A misspelling of a large city can equal an alternate name of some small one. */
-  async function isLikelyTypo({ name, matchedName, population }) {
+  /** A misspelling of a large city can equal an alternate name of a smaller one. */
+  async function isLikelyTypo({ id, name, matchedName, population }) {
     if (foldName(name) === matchedName) return false;
     const [neighbor] = await findCitiesByNames(database, getSingleEdits(matchedName), 1);
-    return neighbor?.weight * TYPO_FACTOR > population + 1;
+    return neighbor?.weight > (population + 1) * LIKELY_TYPO_RATIO && neighbor.id !== id;
   }
 
   /** Returns the city that `text` names exactly. It never guesses: a misspelt name is `city_not_found`. */
