@@ -145,9 +145,10 @@ export function createCitySearchService({ database }) {
     }
     if (exactMatches.some(({ qualifier }) => qualifier.length > 1)) return matches;
     // A correction is listed only if it is far better known than what the text already matches.
+    // Only the best one precedes those matches, so they cannot be pushed off the list.
     const bestWeight = matches[0]?.weight ?? 0;
     const typoMatches = (await findTypoMatches(foldedText)).filter(({ weight }) => weight > bestWeight);
-    if (matches.length + typoMatches.length > 0) return [...matches, ...typoMatches];
+    if (matches.length + typoMatches.length > 0) return typoMatches.toSpliced(1, 0, ...matches);
     return findCitiesBySimilarity(database, foldedText, CANDIDATE_COUNT);
   }
 
