@@ -1,3 +1,5 @@
+import expoPreset from 'jest-expo/jest-preset.js';
+
 const PLATFORMS = ['ios', 'android', 'web'];
 
 /** Returns the project that runs `*.<platform>.test.js`. The iOS project also runs tests with no suffix. */
@@ -16,6 +18,10 @@ function createProject(platform) {
         { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
       ],
     },
+    // The d3 packages ship only ES modules.
+    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(d3-|'),
+    ),
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: platform === 'web' ? [] : ['react-native-gesture-handler/jestSetup.js'],
   };

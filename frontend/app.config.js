@@ -82,5 +82,6 @@ module.exports = {
       { image: './assets/splash-icon.png', imageWidth: 128, backgroundColor: palette.navy },
     ],
     'expo-background-task',
+    './plugins/withAndroidStorageLimit',
   ],
 };

@@ -102,6 +102,10 @@ test('the Android manifest has the notification icon and both URL schemes, and d
   assert.match(manifest, /android:allowBackup="false"/);
 });
 
+test('AsyncStorage on Android may hold 64 MB', async () => {
+  assert.match(await readProjectFile('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=64$/m);
+});
+
 const NOTIFICATION_PACKAGES = {
   ios: ['notification-responses', 'react-native-notifications'],
   android: ['exact-alarms', 'expo-notifications'],
