@@ -1,6 +1,7 @@
 import { WATER_RESISTANCES } from '@noonring/core';
 import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from './ChipGroup';
+import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 import { TextField } from './TextField';
 

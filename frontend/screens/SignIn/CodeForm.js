@@ -46,7 +46,6 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }) {
     runRequest(() => actions.requestSignInCode(email).then(restartCountdown));
   }
 
-  const resendLabel = secondsLeft > 0 ? `Send a new code in ${secondsLeft} s` : 'Send a new code';
   return (
     <>
       <Text variant="title" headingLevel={1}>
@@ -57,13 +56,18 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }) {
       </Text>
       <CodeInput value={code} onChange={handleChange} />
       <ErrorText message={error} />
-      <Button
-        label={isBusy && code ? 'Signing in' : resendLabel}
-        variant="secondary"
-        isBusy={isBusy}
-        disabled={secondsLeft > 0}
-        onPress={handleResend}
-      />
+      {secondsLeft > 0 && !isBusy ? (
+        <Text variant="caption" tone="textSecondary" align="center">
+          You can ask for a new code in {secondsLeft} s
+        </Text>
+      ) : (
+        <Button
+          label={isBusy && code ? 'Signing in' : 'Send a new code'}
+          variant="secondary"
+          isBusy={isBusy}
+          onPress={handleResend}
+        />
+      )}
       <Button label="Use another email" variant="text" onPress={onChangeEmail} />
     </>
   );
