@@ -21,7 +21,7 @@ export function TileGrid({ tiles, tileStyle }) {
             <Text variant="caption" tone="textSecondary">
               {label}
             </Text>
-            <Text variant={String(value).length > 13 ? 'badge' : 'heading'}>{value}</Text>
+            <Text variant={String(value).length > 12 ? 'badge' : 'heading'}>{value}</Text>
             {note && (
               <Text variant="small" tone="textSecondary">
                 {note}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { hideToast } from '../components/toast';
 import { Touchable } from '../components/Touchable';
 import { useTheme } from '../styles/theme';
 import { openTab, TABS } from './tabs';
@@ -30,7 +31,10 @@ export function BottomBar() {
             role="tab"
             aria-selected={isSelected}
             style={[styles.tab, { borderColor: isSelected ? theme.primary : theme.card }]}
-            onPress={() => openTab(navigation, name)}
+            onPress={() => {
+              hideToast();
+              openTab(navigation, name);
+            }}
           >
             <Icon name={icon} tone={tone} />
             <Text

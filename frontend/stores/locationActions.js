@@ -5,6 +5,7 @@ import { selectIsFollowingDevice } from './selectors';
 export function createLocationActions({ store, services, actions }) {
   const { location, api, lifecycle } = services;
   let stopWatching = null;
+  let hasWatchedPosition = false;
 
   function saveDevicePosition(position) {
     const devicePosition = roundCoordinates(position);
@@ -13,6 +14,8 @@ export function createLocationActions({ store, services, actions }) {
 
   /** Resolves to false when the device should supply the position and cannot. */
   async function updateDevicePosition() {
+    // While a watch is active, Chromium answers a request for a fresh position only once the device moves.
+    if (hasWatchedPosition) return true;
     try {
       if (selectIsFollowingDevice(store.getState())) saveDevicePosition(await location.getPosition());
       return true;
@@ -25,12 +28,14 @@ export function createLocationActions({ store, services, actions }) {
   function updatePositionWatch() {
     if (selectIsFollowingDevice(store.getState()) && lifecycle.isForeground() && store.getState().profile) {
       stopWatching ??= location.watchPosition((position) => {
+        hasWatchedPosition = true;
         saveDevicePosition(position);
         actions.refreshUvIfDue();
       });
     } else {
       stopWatching?.();
       stopWatching = null;
+      hasWatchedPosition = false;
     }
   }
 

@@ -17,7 +17,11 @@ export function SessionButtons({ session }) {
   const { width } = useLayout();
   const [isWetSheetOpen, setIsWetSheetOpen] = useState(false);
   const [endEventId, setEndEventId] = useState(null);
-  const openApply = () => navigation.navigate('Apply');
+
+  function openApply() {
+    hideToast();
+    navigation.navigate('Apply');
+  }
 
   function handleEnd() {
     hideToast();

@@ -110,6 +110,14 @@ test('the free tier fetches once a day, whatever restarts and moves happen', asy
   ]);
 });
 
+test('a refresh uses the watched position instead of waiting for another', async () => {
+  const app = await startOnboardedApp();
+  await app.device.setPosition({ lat: 41.15, lon: -8.61 });
+  jest.spyOn(app.services.location, 'getPosition').mockRejectedValue(new Error('Timed out.'));
+  await app.actions.refreshUv();
+  expect(app.getState().uvError).toBeNull();
+});
+
 test('the background task fetches for the last position and schedules the UV alert', async () => {
   const app = await startOnboardedApp();
   app.actions.updateProfile({ quietStart: '00:00', quietEnd: '00:00' });
