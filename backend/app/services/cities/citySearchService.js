@@ -13,6 +13,8 @@ const RESERVED_EXACT_MATCH_COUNT = 2;
 const ALTERNATE_PREFIX_FACTOR = 1 / 10;
 const TYPO_FACTOR = 1 / 20;
 const LIKELY_TYPO_RATIO = 2;
+// Text this long is very unlikely to match a city by accident.
+const UNAMBIGUOUS_LENGTH = 10;
 const MAX_TYPO_SPLIT_COUNT = 3;
 const TYPO_LENGTH_RANGE = { min: 4, max: 24 };
 const TYPO_ALPHABET = [...'abcdefghijklmnopqrstuvwxyz '];
@@ -143,7 +145,8 @@ export function createCitySearchService({ database }) {
         ...exactMatches.slice(0, RESERVED_EXACT_MATCH_COUNT),
       );
     }
-    if (exactMatches.some(({ qualifier }) => qualifier.length > 1)) return matches;
+    const isUnambiguous = foldedText.length >= UNAMBIGUOUS_LENGTH || exactMatches[0]?.qualifier.length > 1;
+    if (matches.length > 0 && isUnambiguous) return matches;
     // A correction is listed only if it is far better known than what the text already matches.
     // Only the best one precedes those matches, so they cannot be pushed off the list.
     const bestWeight = matches[0]?.weight ?? 0;
