@@ -27,7 +27,8 @@ async function addFontPreloads(outputDirectory) {
   await writeFile(htmlPath, html.replace('</head>', `${links.join('')}</head>`));
 }
 
-async function generateServiceWorker(outputDirectory) {
+/** Writes service-worker.js, which precaches every file of the release in `outputDirectory`. */
+export async function generateServiceWorker(outputDirectory) {
   const { warnings } = await generateSW({
     swDest: path.join(outputDirectory, 'service-worker.js'),
     mode: 'production',
@@ -61,17 +62,12 @@ async function compressFile(filePath) {
   await writeFile(`${filePath}.br`, await promisify(brotliCompress)(content));
 }
 
-/** Adds the service worker and the `.br` and `.gz` files to the web export in `outputDirectory`. */
-export async function packageWebExport(outputDirectory) {
-  await generateServiceWorker(outputDirectory);
-  const filePaths = await listFiles(outputDirectory, COMPRESSIBLE_FILE);
-  await Promise.all(filePaths.map((filePath) => compressFile(path.join(outputDirectory, filePath))));
-}
-
 /** Builds the deployable web app into `outputDirectory`. `exportOptions` are passed to `exportApp`. */
 export async function buildWebApp({ outputDirectory, ...exportOptions }) {
   await exportApp({ platforms: ['web'], outputDirectory, ...exportOptions });
   await rm(path.join(outputDirectory, 'metadata.json'));
   await addFontPreloads(outputDirectory);
-  await packageWebExport(outputDirectory);
+  await generateServiceWorker(outputDirectory);
+  const filePaths = await listFiles(outputDirectory, COMPRESSIBLE_FILE);
+  await Promise.all(filePaths.map((filePath) => compressFile(path.join(outputDirectory, filePath))));
 }

@@ -13,9 +13,6 @@ const PERMISSION_STATUSES = { granted: 'granted', denied: 'denied', default: 'un
 
 async function showNotification(registration, id, { fireAt, payload }) {
   if (Notification.permission !== 'granted') return;
-  const [shownNotification] = await registration.getNotifications({ tag: id });
-  if (shownNotification && Math.abs(shownNotification.timestamp - fireAt) < DUPLICATE_WINDOW_MS) return;
-
   const { actions } = NOTIFICATION_CATEGORIES[payload.category];
   await registration.showNotification(payload.title, {
     tag: id,
@@ -42,6 +39,7 @@ export function createPush({ clock }) {
     createCacheStore('push-responses'),
   );
   const pendingStore = createCacheStore('push-pending');
+  const deliveryTimeStore = createCacheStore('push-delivery-times');
   const runExclusive = (operation) => navigator.locks.request('push-pending', operation);
   const scheduleChannel = new BroadcastChannel('push-pending');
   let timeoutId;
@@ -52,6 +50,17 @@ export function createPush({ clock }) {
     const delayMs = dueAt - clock.getNow();
     if (delayMs <= 0) deliverDueItems();
     else timeoutId = setTimeout(() => deliverAt(dueAt), Math.min(delayMs, MAX_TIMEOUT_MS));
+  }
+
+  /** Resolves with false if a tab has shown this item already. Forgets deliveries that can no longer recur. */
+  async function claimDelivery(id, fireAt) {
+    for (const [deliveredId, deliveredAt] of await deliveryTimeStore.getEntries()) {
+      const distanceMs = Math.abs(fireAt - deliveredAt);
+      if (deliveredId === id && distanceMs < DUPLICATE_WINDOW_MS) return false;
+      if (distanceMs > MAX_DELAY_MS) await deliveryTimeStore.removeItem(deliveredId);
+    }
+    await deliveryTimeStore.setItem(id, fireAt);
+    return true;
   }
 
   async function deliverDueItems() {
@@ -66,7 +75,9 @@ export function createPush({ clock }) {
           continue;
         }
         await pendingStore.removeItem(id);
-        if (overdueMs <= MAX_DELAY_MS) await showNotification(registration, id, item);
+        if (overdueMs <= MAX_DELAY_MS && (await claimDelivery(id, item.fireAt))) {
+          await showNotification(registration, id, item);
+        }
       }
       deliverAt(nextDueAt);
     });

@@ -28,14 +28,17 @@ test.each([
   },
 );
 
-test('shows an item once when it is scheduled again just after its delivery, as by a second tab', async () => {
+test('does not show a dismissed item again when a second tab schedules it just after its delivery', async () => {
   const device = createBrowserDevice({ clock });
   const push = launchPush(device);
-  await push.schedule('alert', START_TIME, { ...REMINDER, title: 'First tab' });
+  await push.schedule('alert', START_TIME, REMINDER);
   await jest.advanceTimersByTimeAsync(20);
-  await push.schedule('alert', clock.getNow(), { ...REMINDER, title: 'Second tab' });
+  expect(device.center.getDelivered()).toHaveLength(1);
+
+  device.center.removeDelivered('alert');
+  await push.schedule('alert', clock.getNow(), REMINDER);
   await advanceMinutes(1);
-  expect(device.center.getDelivered()).toMatchObject([{ title: 'First tab' }]);
+  expect(device.center.getDelivered()).toEqual([]);
 });
 
 test.each([

@@ -1,0 +1,4 @@
+import { createAndroidDevice } from './androidDevice';
+import { describeColdStart } from './coldStart';
+
+describeColdStart(createAndroidDevice);

@@ -1,0 +1,4 @@
+import { createIosDevice } from './iosDevice';
+import { describeColdStart } from './coldStart';
+
+describeColdStart(createIosDevice);
