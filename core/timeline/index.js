@@ -1,1 +1,3 @@
-export {};
+export * from './timeline.js';
+export * from './watchCommands.js';
+export * from './watchContext.js';
