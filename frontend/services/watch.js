@@ -1,1 +1,4 @@
-export function createWatch() {}
+/** Only iOS has a watch app, so the service is absent elsewhere. */
+export function createWatch() {
+  return undefined;
+}

@@ -1,1 +1,4 @@
-export function createWidgets() {}
+/** Browsers have no widgets, so the service is absent. */
+export function createWidgets() {
+  return undefined;
+}
