@@ -83,5 +83,6 @@ module.exports = {
     ],
     'expo-background-task',
     './plugins/withAndroidStorageLimit',
+    './plugins/withWidgetsAndWatch',
   ],
 };
