@@ -39,7 +39,7 @@ test('a snapshot from Monday noon gives the stale forecast at 19:00 and unknown 
     const { uv, label, note, warning } = findEntry(uvEntries, parseLocalTime(...localTime));
     return [uv, label, note, warning];
   };
-  assert.deepEqual(getUvAt('12:00'), [7, 'High', 'Updated 12:00', undefined]);
+  assert.deepEqual(getUvAt('12:00'), [7, 'High', 'Reading at 12:00', undefined]);
   assert.deepEqual(getUvAt('14:00'), [9, 'Very high', 'Forecast', undefined]);
   assert.deepEqual(getUvAt('19:00'), [2, 'Low', 'Stale forecast', 'Stale']);
   assert.deepEqual(getUvAt('12:00', 3), [undefined, 'Unknown', 'Tap to refresh', undefined]);
