@@ -8,7 +8,7 @@ import { buildEntries } from './entries.js';
 const SEARCH_HORIZON_MS = 7 * DAY_MS;
 
 /** Returns an entry for each result that `getCurrentUv` gives from `now` on. The last is unknown. */
-export function listUvChanges(snapshot, now) {
+function listUvChanges(snapshot, now) {
   const fetchedAt = snapshot && Date.parse(snapshot.fetchedAt);
   const checkpoints = snapshot
     ? [fetchedAt, ...getSnapshotSeries(snapshot).uvNow.flatMap(({ time }) => [time, time + 1])]
