@@ -4,6 +4,14 @@ const PLATFORMS = ['ios', 'android', 'web'];
 
 /** Returns the project that runs `*.<platform>.test.js`. The iOS project also runs tests with no suffix. */
 function createProject(platform) {
+  const transformer = [
+    'babel-jest',
+    {
+      presets: ['babel-preset-expo'],
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+      caller: { name: 'metro', bundler: 'jest', platform },
+    },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -12,16 +20,13 @@ function createProject(platform) {
     testPathIgnorePatterns: PLATFORMS.filter((other) => other !== platform).map(
       (other) => `\\.${other}\\.test\\.js$`,
     ),
-    transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
-      ],
-    },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     // The d3 packages ship only ES modules.
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(d3-|'),
     ),
+    // Jest ignores the `react-native` field that gives Metro the source in which the worklets can be compiled.
+    moduleNameMapper: { '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2' },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: platform === 'web' ? [] : ['react-native-gesture-handler/jestSetup.js'],
   };
