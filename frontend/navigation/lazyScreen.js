@@ -8,7 +8,8 @@ const PRELOAD_DELAY_MS = 1000;
 const useLoadedScreens = create(() => ({ screens: null }));
 
 async function loadSecondaryScreens() {
-  useLoadedScreens.setState({ screens: await import('./secondaryScreens') });
+  const screens = await import('./secondaryScreens');
+  useLoadedScreens.setState({ screens });
 }
 
 /** Loads the secondary screens once the launch has settled. A failure is reported when such a screen opens. */
