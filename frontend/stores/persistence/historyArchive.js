@@ -8,22 +8,59 @@ function serializeMonth(sessions) {
   return sessions.length > 0 ? sessions.map((session) => JSON.stringify(session)).join('\n') : null;
 }
 
+function getChecksumKey(monthKey) {
+  return monthKey.replace(':history:', ':historyChecksum:');
+}
+
+/** Returns the 32-bit FNV-1a hash of the UTF-16 code units of `text`. */
+function calculateChecksum(text) {
+  let hash = 0x811c9dc5 | 0;
+  for (let index = 0; index < text.length; index++)
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  return String(hash);
+}
+
 export function createHistoryArchive({ storage }, repository) {
   const runExclusively = createMutex();
+  const parsedMonths = new Map();
 
-  function storeText(key, text) {
-    return text === null ? storage.removeItem(key) : storage.setItem(key, text);
+  /** A checksum that is not stored only makes the next read slower. */
+  function storeChecksum(key, text) {
+    return storage.setItem(getChecksumKey(key), calculateChecksum(text)).catch(() => {});
   }
 
-  async function readMonth(key) {
-    const lines = (await storage.getItem(key))?.split('\n') ?? [];
+  async function storeText(key, text) {
+    if (text === null) {
+      await storage.removeItem(getChecksumKey(key));
+      await storage.removeItem(key);
+    } else {
+      await storage.setItem(key, text);
+      await storeChecksum(key, text);
+    }
+  }
+
+  /** Schema validation is the slowest part of a read, so text that matches its checksum skips it. */
+  async function parseMonth(key, text) {
+    const lines = text.split('\n');
+    if ((await storage.getItem(getChecksumKey(key))) === calculateChecksum(text))
+      return lines.map((line) => JSON.parse(line));
+
     const results = lines.map((line) => parseRecord(archivedSessionSchema, line));
     const sessions = results.filter(Boolean);
     const unreadableLines = lines.filter((_, index) => !results[index]);
-    if (unreadableLines.length > 0 && (await repository.quarantineText(key, unreadableLines.join('\n')))) {
+    if (unreadableLines.length === 0) await storeChecksum(key, text);
+    else if (await repository.quarantineText(key, unreadableLines.join('\n')))
       await storeText(key, serializeMonth(sessions));
-    }
     return sessions;
+  }
+
+  /** Unchanged text yields the same session objects. */
+  async function readMonth(key) {
+    const text = await storage.getItem(key);
+    if (text === null) return [];
+    if (parsedMonths.get(key)?.text !== text)
+      parsedMonths.set(key, { text, sessions: await parseMonth(key, text) });
+    return parsedMonths.get(key).sessions;
   }
 
   async function updateMonths(ownerId, sessions, isRemoval) {
