@@ -16,7 +16,6 @@ async function savePdf(baseName, html) {
   const frame = Object.assign(document.createElement('iframe'), {
     id: PRINT_FRAME_ID,
     title: baseName,
-    sandbox: 'allow-same-origin allow-modals',
     srcdoc: html,
     style: 'position: fixed; top: 0; visibility: hidden',
   });

@@ -1,28 +1,39 @@
+import { SECOND_MS } from '@noonring/core';
 import { createMutex } from './serialTask';
 
-export function createHistoryActions({ store, archive, actions }) {
+// Deletions this close together share one Undo, because a double tap also deletes the row that moves up.
+const BATCH_WINDOW_MS = 3 * SECOND_MS;
+
+export function createHistoryActions({ store, services, archive, actions }) {
   // Without it, one deletion could archive again the session that another has just removed.
   const runExclusively = createMutex();
+  let lastDeletion = null;
 
-  /** Runs `updateArchive` unless the account has changed from `ownerId`. */
-  function changeHistory(ownerId, updateArchive) {
-    return runExclusively(async () => {
-      if (ownerId !== store.getState().ownerId) return;
-      await updateArchive();
-      await actions.reloadArchive();
-    });
-  }
-
-  /** Deletes an ended session and resolves to a function that restores it. Both reject if storage refuses. */
+  /** Deletes an ended session. Resolves to the number of sessions that `undoDeletion` would restore. */
   async function deleteSession(session) {
-    const { ownerId } = store.getState();
-    await changeHistory(ownerId, async () => {
-      if (store.getState().events.some(({ id }) => id === session.id))
-        await actions.archiveEndedSessions(session.startedAt);
-      await archive.removeSessions(ownerId, [session]);
-    });
-    return () => changeHistory(ownerId, () => archive.saveSessions(ownerId, [session]));
+    const { ownerId, events } = store.getState();
+    if (events.some(({ id }) => id === session.id)) await actions.archiveEndedSessions(session.startedAt);
+    await archive.removeSessions(ownerId, [session]);
+
+    const deletedAt = services.clock.getNow();
+    const isSameBatch =
+      lastDeletion?.ownerId === ownerId && deletedAt - lastDeletion.deletedAt < BATCH_WINDOW_MS;
+    const earlierSessions = isSameBatch ? lastDeletion.sessions.filter(({ id }) => id !== session.id) : [];
+    lastDeletion = { ownerId, deletedAt, sessions: [...earlierSessions, session] };
+    await actions.reloadArchive();
+    return lastDeletion.sessions.length;
   }
 
-  return { deleteSession };
+  async function undoDeletion() {
+    if (lastDeletion?.ownerId !== store.getState().ownerId) return;
+    await archive.saveSessions(lastDeletion.ownerId, lastDeletion.sessions);
+    lastDeletion = null;
+    await actions.reloadArchive();
+  }
+
+  // Both reject when storage refuses a write.
+  return {
+    deleteSession: (session) => runExclusively(() => deleteSession(session)),
+    undoDeletion: () => runExclusively(undoDeletion),
+  };
 }

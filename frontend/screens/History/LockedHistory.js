@@ -7,8 +7,8 @@ export function LockedHistory({ next }) {
   return (
     <EmptyState
       icon="lock-closed-outline"
-      title="Look back on every day in the sun"
-      message="Your sessions are being kept on this device. Plus shows each one with its timeline and applications."
+      title="See every session"
+      message="Your sessions are kept on this device. Plus shows each one with its timeline."
       action={{ label: 'Upgrade', onPress: () => navigation.navigate('Paywall', { next }) }}
     />
   );

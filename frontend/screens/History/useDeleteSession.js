@@ -3,16 +3,21 @@ import { useActions } from '../../stores/hooks';
 
 /** Returns `(session) => Promise<boolean>`, which deletes the session, offers Undo and reports a failure. */
 export function useDeleteSession() {
-  const { deleteSession } = useActions();
-  const showFailure = (verb) => showToast(`Couldn’t ${verb} the session. This device may be out of storage.`);
+  const { deleteSession, undoDeletion } = useActions();
+
+  function handleUndo() {
+    undoDeletion().catch(() => showToast('Couldn’t undo. Free some storage first.', { onUndo: handleUndo }));
+  }
 
   return async (session) => {
     try {
-      const restoreSession = await deleteSession(session);
-      showToast('Session deleted', { onUndo: () => restoreSession().catch(() => showFailure('restore')) });
+      const deletedCount = await deleteSession(session);
+      showToast(deletedCount > 1 ? `${deletedCount} sessions deleted` : 'Session deleted', {
+        onUndo: handleUndo,
+      });
       return true;
     } catch {
-      showFailure('delete');
+      showToast('Couldn’t delete the session. Free some storage and try again.');
       return false;
     }
   };

@@ -69,7 +69,7 @@ export function ColumnChart({ label, periods, buildLayout, describePeriod, empty
         selectedIndex={activeIndex >= 0 ? activeIndex : null}
         defaultIndex={0}
         getIndexAt={(x, width) => getColumnIndex(x, width, periods.length)}
-        onSelect={(index) => setSelectedDate(periods[index]?.date ?? null)}
+        onSelect={(index) => index !== null && setSelectedDate(periods[index].date)}
       >
         {(width) => (
           <Drawing layout={buildLayout(periods, { width, height })} activeIndex={activeIndex} Marks={Marks} />

@@ -36,7 +36,7 @@ function WeekSummary({ week }) {
         <View style={styles.change}>
           <Icon name={icon} size={18} tone={tone} />
           <Text variant="badge" tone={tone} style={styles.changeText}>
-            {describeScoreChange(week)}
+            {describeScoreChange(week, week.weeksAgo === 0 ? 'last week' : 'the week before')}
           </Text>
         </View>
       )}
@@ -54,7 +54,12 @@ function Insights() {
 
   return (
     <>
-      <ScoreHeader score={week.score} accessory={<WeekStepper week={week} onChange={setWeeksAgo} />}>
+      <ScoreHeader
+        score={week.score}
+        accessory={
+          (week.hasEarlierSessions || weeksAgo > 0) && <WeekStepper week={week} onChange={setWeeksAgo} />
+        }
+      >
         {historyDays && <WeekSummary week={week} />}
       </ScoreHeader>
       {placeholder ?? (

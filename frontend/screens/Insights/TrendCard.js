@@ -18,10 +18,10 @@ function TrendLine({ areaPath, linePath, points, activeIndex }) {
           key={index}
           testID="trend-point"
           {...centre}
-          r={index === activeIndex ? 7 : 5}
+          r={index === activeIndex ? 7 : 4}
           fill={theme.chartProtected}
           stroke={theme.card}
-          strokeWidth={2}
+          strokeWidth={index === activeIndex ? 2 : 0}
         />
       ))}
     </>

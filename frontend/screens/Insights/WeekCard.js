@@ -6,13 +6,20 @@ import { buildWeekLayout } from './chartLayout';
 import { ColumnChart } from './ColumnChart';
 import { describeDay, getWeekName, listWeekTimeKinds } from './messages';
 
-const EMPTY_READOUT = { title: 'No sessions', detail: 'Each day you run a timer gets a bar.' };
+const EMPTY_READOUT = { title: 'No sessions', detail: 'The bars fill as you spend time outside.' };
 
-function Bars({ segments }) {
+function Bars({ segments, placeholders }) {
   const theme = useTheme();
-  return segments.map(({ kind, ...rectangle }, index) => (
-    <Rect key={index} testID={`${kind}-bar`} {...rectangle} fill={theme[TIME_KINDS[kind].tone]} />
-  ));
+  return (
+    <>
+      {placeholders.map((rectangle) => (
+        <Rect key={rectangle.x} {...rectangle} fill={theme.subtle} />
+      ))}
+      {segments.map(({ kind, ...rectangle }, index) => (
+        <Rect key={index} testID={`${kind}-bar`} {...rectangle} fill={theme[TIME_KINDS[kind].tone]} />
+      ))}
+    </>
+  );
 }
 
 export function WeekCard({ week, ...props }) {

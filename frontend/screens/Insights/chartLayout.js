@@ -7,6 +7,7 @@ const PLOT_TOP = 10;
 const AXIS_HEIGHT = 24;
 const MAX_BAR_WIDTH = 36;
 const MAX_GRID_LINE_COUNT = 4;
+const MIN_AXIS_HOURS = 2;
 const MIN_SEGMENT_HEIGHT = 3;
 const SEGMENT_GAP = 2;
 const MIN_MONTH_LABEL_WIDTH = 32;
@@ -42,10 +43,8 @@ function buildFrame(periods, { width, height }, { gridValues, unitSuffix = '', l
 
 /** Returns the frame and the stacked `segments` (`{ kind, x, y, width, height, rx }`) of a week's `days`. */
 export function buildWeekLayout(days, size) {
-  const maxHours = Math.max(
-    1,
-    ...days.map((day) => (day.minutesProtected + day.minutesUnprotected + day.minutesUnscored) / 60),
-  );
+  const getHours = (day) => (day.minutesProtected + day.minutesUnprotected + day.minutesUnscored) / 60;
+  const maxHours = Math.max(MIN_AXIS_HOURS, ...days.map(getHours));
   const gridStep = Math.ceil(maxHours / MAX_GRID_LINE_COUNT);
   const gridValues = Array.from(
     { length: Math.ceil(maxHours / gridStep) + 1 },
@@ -53,6 +52,13 @@ export function buildWeekLayout(days, size) {
   );
   const frame = buildFrame(days, size, { gridValues, unitSuffix: ' h', labelPattern: 'EEE' });
   const width = Math.min(MAX_BAR_WIDTH, frame.columnWidth * 0.62);
+  const buildRectangle = (index, y, height) => ({
+    x: frame.columns[index].x - width / 2,
+    y,
+    width,
+    height,
+    rx: Math.min(5, height / 2),
+  });
 
   const segments = days.flatMap((day, index) => {
     let bottom = frame.baseline;
@@ -62,17 +68,15 @@ export function buildWeekLayout(days, size) {
         const gap = bottom === frame.baseline ? 0 : SEGMENT_GAP;
         const height = Math.max(MIN_SEGMENT_HEIGHT, frame.baseline - frame.getY(day[field] / 60) - gap);
         bottom -= height + gap;
-        return {
-          kind,
-          x: frame.columns[index].x - width / 2,
-          y: bottom,
-          width,
-          height,
-          rx: Math.min(5, height / 2),
-        };
+        return { kind, ...buildRectangle(index, bottom, height) };
       });
   });
-  return { ...frame, segments };
+  // A day without time gets a short placeholder, and a week without any gets full-height ones.
+  const placeholderHeight = segments.length > 0 ? MIN_SEGMENT_HEIGHT : frame.baseline - PLOT_TOP;
+  const placeholders = days.flatMap((day, index) =>
+    getHours(day) === 0 ? [buildRectangle(index, frame.baseline - placeholderHeight, placeholderHeight)] : [],
+  );
+  return { ...frame, segments, placeholders };
 }
 
 /** Returns the frame, `points` and paths of the trend. A month without a score breaks the line. */

@@ -6,7 +6,7 @@ import { ringColors } from '../../styles/palette';
 const RECENT_WEEK_NAMES = ['This week', 'Last week'];
 
 export const SCORE_EXPLANATION =
-  'The score is the share of your time outside that a timer covered, in sessions where UV reached 3. It’s an estimate.';
+  'The score estimates how much of your time outside a timer covered. It counts the sessions in which UV reached 3 or more.';
 
 export function getScoreColor(score) {
   if (score >= 80) return ringColors.green;
@@ -29,16 +29,17 @@ export function describeTotals({
   minutesUnscored,
 }) {
   if (sessionCount === 0) return 'No sessions.';
-  if (score !== null)
-    return `Protected for ${formatDuration(minutesProtected)} of ${formatDuration(minutesProtected + minutesUnprotected)} outside.`;
-  return minutesUnscored > 0 ? 'Not scored: UV was low or unknown.' : 'No time outside counted.';
+  if (score === null)
+    return minutesUnscored > 0 ? 'Not scored: UV was low or unknown.' : 'No time outside counted.';
+  const formatUnbroken = (minutes) => formatDuration(minutes).replace(' ', '\u00a0');
+  const share = minutesUnprotected === 0 ? 'all' : `${formatUnbroken(minutesProtected)} of`;
+  return `Protected for ${share} ${formatUnbroken(minutesProtected + minutesUnprotected)} outside.`;
 }
 
-export function describeScoreChange({ scoreChange, weeksAgo }) {
+export function describeScoreChange({ scoreChange }, previousWeekName) {
   if (scoreChange === null) return null;
-  const previousWeek = weeksAgo === 0 ? 'last week' : 'the week before';
-  if (scoreChange === 0) return `Same as ${previousWeek}`;
-  return `${scoreChange > 0 ? 'Up' : 'Down'} ${Math.abs(scoreChange)} on ${previousWeek}`;
+  if (scoreChange === 0) return `Same as ${previousWeekName}`;
+  return `${scoreChange > 0 ? 'Up' : 'Down'} ${Math.abs(scoreChange)} on ${previousWeekName}`;
 }
 
 function describePeriod(period, datePattern) {

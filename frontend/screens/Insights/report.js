@@ -1,4 +1,4 @@
-// The report is one SVG that scales to the paper's width, so no content or print engine adds a second page.
+// The report is one SVG that scales to the paper's width, so its content never adds a second page.
 import { MISSING_VALUE } from '@noonring/core';
 import { TIME_KINDS } from '../../components/charts/Legend';
 import { formatWeekRange } from '../../components/dateFormats';
@@ -16,9 +16,9 @@ import {
 } from './messages';
 
 // The aspect ratio fits both A4 and US Letter.
-const PAGE = { width: 720, height: 890 };
-const CHART_SIZE = { width: PAGE.width, height: 165 };
-const MAX_SUNSCREEN_ROW_COUNT = 3;
+const PAGE = { width: 720, height: 960 };
+const CHART_SIZE = { width: PAGE.width, height: 190 };
+const MAX_SUNSCREEN_ROW_COUNT = 4;
 const TILE_GAP = 12;
 const RING_RADIUS = 52;
 const theme = getSchemeTheme('light');
@@ -92,7 +92,11 @@ function renderHeader(week) {
     renderText('Noonring sun protection report', 28, 42, { size: 14, isBold: true, fill: palette.mint }),
     renderText(formatWeekRange(week), 28, 82, { size: 32, isBold: true, fill: palette.white }),
     renderText(describeTotals(week), 28, 116, { size: 15, fill: palette.paleMint }),
-    renderText(describeScoreChange(week) ?? '', 28, 140, { size: 15, isBold: true, fill: palette.white }),
+    renderText(describeScoreChange(week, 'the week before') ?? '', 28, 140, {
+      size: 15,
+      isBold: true,
+      fill: palette.white,
+    }),
     renderScoreRing(week),
   ];
 }
@@ -177,8 +181,8 @@ export function buildReportHtml({ week, months }) {
     renderHeader(week),
     renderTiles(week, 182),
     renderSection('Time outside', 296, renderWeekChart(week)),
-    renderSection('Score over the last 12 months', 512, renderTrendChart(months)),
-    renderSection('Most used sunscreens', 730, renderSunscreens(week)),
+    renderSection('Score over the last 12 months', 540, renderTrendChart(months)),
+    renderSection('Most used sunscreens', 784, renderSunscreens(week)),
     renderElement('path', { d: `M0 ${PAGE.height - 46}H${PAGE.width}`, stroke: theme.border }),
     renderText(SCORE_EXPLANATION, 0, PAGE.height - 24, { size: 11 }),
     renderText('Noonring is a wellness aid, not a medical device.', 0, PAGE.height - 7, { size: 11 }),
