@@ -34,7 +34,7 @@ export const PLUS_SCENES = {
     await expect(app.getHeading('Example week')).toBeVisible();
     await captureScreen('insights-locked');
     await app.openTab('History');
-    await expect(app.getHeading(/Look back/)).toBeVisible();
+    await expect(app.getHeading('See every session')).toBeVisible();
     await captureScreen('history-locked');
     await app.tapButton('Upgrade');
     await expect(app.getRadio(/Yearly/)).toBeChecked();
