@@ -5,7 +5,7 @@ import { roundUv } from './bands.js';
 import { interpolateSeries } from './series.js';
 
 export const FRESH_AGE_MS = 30 * MINUTE_MS;
-export const STALE_AGE_MS = 3 * HOUR_MS;
+const STALE_AGE_MS = 3 * HOUR_MS;
 // `fetchedAt` is the server's time, which may be slightly ahead of the device's.
 const CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const MAX_SNAPSHOT_DISTANCE_KM = 10;
