@@ -3,11 +3,15 @@ import { createWidget } from 'expo-widgets';
 import { buildTimerProps, TimerLayout } from '../widgets/ios/TimerLayout';
 import { buildUvProps, UvLayout } from '../widgets/ios/UvLayout';
 
+// expo-widgets uses the `atEnd` policy, under which a timeline that has ended is reloaded repeatedly. That
+// consumes the daily reload budget, which an update from a background launch needs.
+const TIMELINE_END_AT = Date.UTC(2100, 0);
+
 /** Returns a function that replaces the widget's timeline. WidgetKit limits reloads, so it skips a repeat. */
 function createTimelineUpdater(widget, buildProps) {
   let previousSignature = null;
   return (entries, builtAt) => {
-    const widgetEntries = entries.map((entry) => ({
+    const widgetEntries = [...entries, { ...entries.at(-1), startsAt: TIMELINE_END_AT }].map((entry) => ({
       date: new Date(entry.startsAt),
       props: buildProps(entry),
     }));

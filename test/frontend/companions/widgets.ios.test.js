@@ -3,7 +3,7 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import vm from 'node:vm';
-import { buildTimeline, MINUTE_MS } from '@noonring/core';
+import { buildTimeline, DAY_MS, MINUTE_MS } from '@noonring/core';
 import { ringColors } from '../../../frontend/styles/palette';
 import { START_TIME } from '../../support/records';
 import { TIMER_STATES, UV_STATES } from '../../support/timelineStates';
@@ -143,10 +143,9 @@ test.each([
 test('WidgetKit receives every future entry, with props that a property list can hold', async () => {
   await showState(TIMER_STATES.green);
   expect(
-    nativeWidgets.TimerWidget.entries.map(({ timestamp, props }) => [
-      (timestamp - START_TIME) / MINUTE_MS,
-      props.label,
-    ]),
+    nativeWidgets.TimerWidget.entries
+      .slice(0, -1)
+      .map(({ timestamp, props }) => [(timestamp - START_TIME) / MINUTE_MS, props.label]),
   ).toEqual([
     // The entry that the widget gallery shows.
     [9, 'Not protected'],
@@ -163,6 +162,16 @@ test('WidgetKit receives every future entry, with props that a property list can
     const entries = Object.values(nativeWidgets).flatMap((widget) => widget.entries);
     expect(JSON.stringify(entries, (key, value) => value ?? null)).not.toContain('null');
     expect(entries.every(({ timestamp }) => Number.isInteger(timestamp))).toBe(true);
+  }
+});
+
+test('each timeline repeats its last entry far in the future, so that WidgetKit never reaches its end', async () => {
+  for (const testCase of [UV_STATES.unknown, TIMER_STATES.idle, TIMER_STATES.green]) {
+    await showState(testCase);
+    for (const { entries } of Object.values(nativeWidgets)) {
+      expect(entries.at(-1).timestamp).toBeGreaterThan(testCase.now + 365 * DAY_MS);
+      expect(entries.at(-1).props).toEqual(entries.at(-2).props);
+    }
   }
 });
 
