@@ -9,6 +9,7 @@ import { createGuardedHandler } from './tapGuard';
 import { Text } from './Text';
 import { useReducedMotion } from './useReducedMotion';
 
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 const SLIDE_ANIMATION = {
   toValue: 0,
   duration: 220,
@@ -38,6 +39,7 @@ export function Sheet({ title, message, onClose, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -15,6 +15,8 @@ function buildLinking(routes) {
   return {
     prefixes: ['noonring://'],
     filter: (url) => !url.includes('oauthredirect'),
+    // With no action a link resets the stack, instead of pushing a second Today onto it.
+    ...(Platform.OS !== 'web' && { getActionFromState: () => undefined }),
     config: {
       initialRouteName: routes[0].name,
       screens: Object.fromEntries(routes.map(({ name, path }) => [name, path])),

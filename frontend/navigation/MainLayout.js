@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { StillOutsideSheet } from '../screens/Today/StillOutsideSheet';
 import { useActions, useAppState } from '../stores/hooks';
 import { useLayout } from '../styles/useLayout';
@@ -15,6 +15,11 @@ function useSignInOnExpiry(navigation) {
     if (isExpired && !wasExpired.current) navigation.navigate('SignIn');
     wasExpired.current = isExpired;
   }, [isExpired, navigation]);
+}
+
+/** iOS cannot present a sheet over the system's share sheet or pickers, which the other tabs open. */
+function canShowPrompt(routeName) {
+  return Platform.OS === 'ios' ? routeName === 'Today' : isTab(routeName);
 }
 
 /** Surrounds the stack once onboarding is done. */
@@ -33,7 +38,7 @@ export function MainLayout({ state, navigation, children }) {
         <Sidebar navigation={navigation} selectedTab={routeNames.findLast(isTab)} />
       )}
       <View style={styles.stack}>{children}</View>
-      <StillOutsideSheet isSuppressed={!isTab(routeNames.at(-1))} />
+      <StillOutsideSheet isSuppressed={!canShowPrompt(routeNames.at(-1))} />
     </View>
   );
 }

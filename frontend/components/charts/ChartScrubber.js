@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 const STEPS_BY_KEY = {
   ArrowLeft: -1,
@@ -9,6 +9,8 @@ const STEPS_BY_KEY = {
   Home: -Infinity,
   End: Infinity,
 };
+// The slider role maps to no VoiceOver trait.
+const ROLE_PROPS = Platform.OS === 'ios' ? { accessibilityRole: 'adjustable' } : { role: 'slider' };
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /**
@@ -44,7 +46,7 @@ export function ChartScrubber({
   return (
     <View
       accessible
-      role="slider"
+      {...ROLE_PROPS}
       tabIndex={0}
       aria-label={label}
       aria-valuemin={0}
