@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@noonring/core';
 import { createMutex } from './serialTask';
 
-// Deletions this close together share one Undo, because a double tap also deletes the row that moves up.
+// Deletions this close together share one Undo, because each one's toast replaces the previous one.
 const BATCH_WINDOW_MS = 3 * SECOND_MS;
 
 export function createHistoryActions({ store, services, archive, actions }) {

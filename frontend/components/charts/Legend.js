@@ -34,7 +34,7 @@ export function Legend({ kinds }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 14 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', columnGap: 14 },
   item: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 9, height: 9, borderRadius: 5 },
 });

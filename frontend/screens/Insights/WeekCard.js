@@ -6,7 +6,7 @@ import { buildWeekLayout } from './chartLayout';
 import { ColumnChart } from './ColumnChart';
 import { describeDay, getWeekName, listWeekTimeKinds } from './messages';
 
-const EMPTY_READOUT = { title: 'No sessions', detail: 'The bars fill as you spend time outside.' };
+const EMPTY_READOUT = { title: 'No sessions', detail: 'The bars fill while a timer runs.' };
 
 function Bars({ segments, placeholders }) {
   const theme = useTheme();

@@ -7,13 +7,13 @@ import { radii } from '../../styles/theme';
 import { useLayout } from '../../styles/useLayout';
 
 const BENEFITS = [
-  { icon: 'pulse-outline', label: 'Live UV', description: 'A timer that adjusts as the UV changes' },
-  { icon: 'stats-chart-outline', label: 'Insights', description: 'Weekly score, yearly trend, PDF report' },
+  { icon: 'pulse-outline', label: 'Live UV', description: 'A timer that follows the sun' },
+  { icon: 'stats-chart-outline', label: 'Insights', description: 'Weekly score and yearly trend' },
   { icon: 'time-outline', label: 'History', description: 'Every session and application' },
   {
     icon: 'flask-outline',
     label: 'Unlimited sunscreens',
-    description: 'One for the beach, one for every day',
+    description: 'Face, sport, beach and more',
   },
   { icon: 'watch-outline', label: 'Timer widgets and watch', description: 'On your phone and Apple Watch' },
 ];
@@ -28,7 +28,7 @@ export function Benefits({ headline }) {
           {headline}
         </Text>
       </View>
-      <View role="list">
+      <View role="list" style={hasLargeText && styles.spacedList}>
         {BENEFITS.map((benefit) => (
           <ListRow key={benefit.label} accessible role="listitem" {...benefit} />
         ))}
@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
   card: { gap: 10, padding: 18, paddingBottom: 14, borderRadius: radii.hero },
   header: { gap: 14 },
   row: { flexDirection: 'row', alignItems: 'center' },
+  spacedList: { gap: 12 },
   headline: { flexShrink: 1 },
 });

@@ -65,13 +65,14 @@ export function PaywallScreen({ navigation, route }) {
   const [plan, setPlan] = useState('yearly');
   const isFree = level === SUBSCRIPTION_LEVELS.free;
   const canSubscribe = offer !== null && level < SUBSCRIPTION_LEVELS.plus;
+  const isSubscribeMain = canSubscribe && offer.acceptsPayments && !canStartTrial;
   useLeaveOnUpgrade(navigation, next, level);
 
   const getRequestProps = (name) => ({ isBusy: pendingRequest === name, disabled: pendingRequest !== null });
   const subscribeButton = canSubscribe && (
     <Button
       label={`Subscribe ${plan}, ${formatPrice(offer.prices[plan], offer.prices.currency)}`}
-      variant={offer.acceptsPayments && !canStartTrial ? 'primary' : 'outline'}
+      variant={isSubscribeMain ? 'primary' : 'outline'}
       {...getRequestProps(plan)}
       onPress={() => purchasePlan(plan)}
     />
@@ -93,9 +94,13 @@ export function PaywallScreen({ navigation, route }) {
   const mainAction = (
     <>
       <ErrorText message={error} />
-      {canStartTrial ? trialButton : subscribeButton}
-      {level === SUBSCRIPTION_LEVELS.plus && (
-        <Button label="Done" onPress={() => leavePaywall(navigation, next)} />
+      {canStartTrial && trialButton}
+      {isSubscribeMain && subscribeButton}
+      {!canStartTrial && !isSubscribeMain && (
+        <Button
+          label={isFree ? 'Stay on the free plan' : 'Done'}
+          onPress={() => leavePaywall(navigation, isFree ? null : next)}
+        />
       )}
     </>
   );
@@ -118,7 +123,7 @@ export function PaywallScreen({ navigation, route }) {
         />
       )}
       {canSubscribe && <PlanPicker prices={offer.prices} value={plan} onChange={setPlan} />}
-      {canStartTrial && subscribeButton}
+      {!isSubscribeMain && subscribeButton}
       {hasLargeText && mainAction}
       <Button
         isSmall

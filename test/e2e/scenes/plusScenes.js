@@ -68,6 +68,9 @@ export const PLUS_SCENES = {
     await captureScreen('insights-earlier-week');
     await app.getButton('Export PDF report').scrollIntoViewIfNeeded();
     await captureScreen('insights-trend');
+    await app.openPath('/plus');
+    await expect(app.getHeading('Plus is active')).toBeVisible();
+    await captureScreen('paywall-active');
   },
 
   'History and a session': async ({ app, page, clock, captureScreen }) => {
@@ -82,6 +85,9 @@ export const PLUS_SCENES = {
     await app.tapButton('Delete session');
     await expect(app.getButton('Undo')).toBeVisible();
     await captureScreen('history-deleted');
+    await app.openPath('/history/unknown');
+    await expect(app.getHeading('Session not found')).toBeVisible();
+    await captureScreen('session-not-found');
   },
 
   'importing a file': async ({ app, captureScreen }) => {

@@ -43,7 +43,7 @@ describe('deleting a session', () => {
     expect(await listSessions(await app.restartApp())).toEqual(sessions.toSpliced(2, 1));
   });
 
-  test('one Undo restores every deletion of a double tap, and no earlier one', async () => {
+  test('one Undo restores deletions made in quick succession, and no earlier one', async () => {
     const { app, sessions } = await startAppWithSessions();
     await app.actions.deleteSession(sessions[3]);
     await app.clock.advanceMinutes(0.1);
