@@ -2,8 +2,9 @@ import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
-import { useState } from 'react';
+import { loadAsync, useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -16,11 +17,21 @@ import { getSchemeTheme, SchemeThemeContext } from './styles/theme';
 
 const FONTS = { Figtree_400Regular, Figtree_600SemiBold, Figtree_800ExtraBold, ...Ionicons.font };
 
+SplashScreen.preventAutoHideAsync();
+// Loads the fonts in parallel with the stored state. `useFonts` reports a failure.
+loadAsync(FONTS).catch(() => {});
+
 function AppContent() {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const isLoaded = useAppState(({ loadStatus }) => loadStatus === 'loaded');
+  const loadStatus = useAppState((state) => state.loadStatus);
   const [hasRecovered, setHasRecovered] = useState(false);
-  if (!isLoaded || !(areFontsLoaded || fontError)) return <LaunchScreen />;
+  const isLoading = loadStatus === 'loading' || !(areFontsLoaded || fontError);
+
+  useEffect(() => {
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
+
+  if (isLoading || loadStatus === 'failed') return <LaunchScreen />;
 
   return (
     <ErrorBoundary onRecover={() => setHasRecovered(true)}>

@@ -79,7 +79,7 @@ module.exports = {
     ],
     [
       'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 128, backgroundColor: palette.navy },
+      { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: palette.navy },
     ],
     'expo-background-task',
     './plugins/withAndroidStorageLimit',

@@ -10,13 +10,15 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-config.transformer.getTransformOptions = (entryPoints, options, getDependencies) => {
+config.transformer.getTransformOptions = async (entryPoints, options, getDependencies) => {
   if (options.platform !== 'web' && !/^https?:\/\/./.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
     throw new Error(
       `The ${options.platform} bundle needs EXPO_PUBLIC_API_URL, the backend's address, such as https://noonring.example.`,
     );
   }
-  return getTransformOptions(entryPoints, options, getDependencies);
+  const { transform } = await getTransformOptions(entryPoints, options, getDependencies);
+  // On the web each module is evaluated at its first use, so the first screen does not wait for the others.
+  return { transform: { ...transform, inlineRequires: options.platform === 'web' } };
 };
 
 module.exports = config;

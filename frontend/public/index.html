@@ -25,13 +25,10 @@
         display: flex;
       }
       #shell {
-        display: flex;
+        display: grid;
         flex: 1;
-        flex-direction: column;
-        align-items: center;
-        justify-content: center;
-        gap: 8px;
-        padding: 24px;
+        grid-template-rows: 1fr auto 1fr;
+        justify-items: center;
         background: linear-gradient(#14243b, #0d5247);
         color: #c9e9dc;
         font:
@@ -39,13 +36,24 @@
           sans-serif;
         text-align: center;
       }
+      #shell svg {
+        grid-row: 2;
+      }
+      #shell p {
+        grid-row: 3;
+        margin: 12px 24px;
+      }
+      #shell strong,
+      #shell span {
+        display: block;
+      }
       #shell strong {
         color: #ffffff;
         font-size: 2rem;
         font-weight: 800;
       }
     </style>
-    <script src="/registerServiceWorker.js" defer></script>
+    <script src="/startup.js" defer></script>
   </head>
   <body>
     <div id="root">
@@ -61,9 +69,11 @@
           />
           <circle cx="56" cy="56" r="24" fill="#ffc24b" />
         </svg>
-        <strong>Noonring</strong>
-        <span>Know when to reapply</span>
-        <noscript>Turn on JavaScript in your browser to use Noonring.</noscript>
+        <p>
+          <strong>Noonring</strong>
+          <span>Know when to reapply</span>
+          <noscript>Turn on JavaScript in your browser to use Noonring.</noscript>
+        </p>
       </main>
     </div>
   </body>

@@ -4,7 +4,7 @@ import { Gradient } from '../../components/Gradient';
 import { Logo } from '../../components/Logo';
 import { useActions, useAppState } from '../../stores/hooks';
 
-/** Continues the splash screen until the fonts and the stored state have loaded. */
+/** Shows the mark where the splash screen and public/index.html put it, or why the stored state did not load. */
 export function LaunchScreen() {
   const { resumeApp } = useActions();
   const hasFailed = useAppState(({ loadStatus }) => loadStatus === 'failed');
