@@ -1,6 +1,6 @@
 import { MINUTE_MS } from './time.js';
 import { calculateDuration } from './timer.js';
-import { getTimerUv } from './uv/currentConditions.js';
+import { getTimerUv, isSnapshotUnreliable } from './uv/currentConditions.js';
 import { getForecastDays } from './uv/forecastDays.js';
 
 export const APPLICATION_VOLUME_ML = 35;
@@ -8,11 +8,11 @@ export const APPLICATION_LEAD_MIN = 15;
 
 /**
  * Returns the applications (`{ time, uv, durationMin }`) that cover the remaining peak hours of the
- * leading day, or null without a forecast. `protectedUntil` is the expiry of a running timer, if any.
+ * leading day, or null without a reliable forecast. `protectedUntil` is the expiry of a running timer, if any.
  */
 export function buildDayPlan(state, { sunscreen, activity, protectedUntil = 0 }, now) {
   const days = getForecastDays(state.snapshot, now);
-  if (!days?.[days.leadingDay].hasForecast) return null;
+  if (!days?.[days.leadingDay].hasForecast || isSnapshotUnreliable(state)) return null;
 
   const { peakHours } = days[days.leadingDay];
   const applications = [];

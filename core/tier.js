@@ -34,8 +34,8 @@ export function canAddSunscreen(state, now) {
 
 /** Returns true when the tier's automatic UV fetch is due. */
 export function isRefreshDue(state, now) {
-  const { snapshot } = state;
-  if (!snapshot) return true;
+  const { snapshot, devicePosition } = state;
+  if (!snapshot || (snapshot.origin === 'device' && !devicePosition)) return true;
   if (!hasFeature(state, 'liveUv', now)) return getLocalDate(snapshot.receivedAt) !== getLocalDate(now);
   return Math.abs(now - snapshot.receivedAt) >= FRESH_AGE_MS || isSnapshotDistant(state);
 }

@@ -16,7 +16,7 @@ export function getUvFactor(uv) {
 }
 
 /** Returns how many minutes a sunscreen lasts on wet skin. */
-export function getWetLimitMin(waterResistance) {
+function getWetLimitMin(waterResistance) {
   return waterResistance || MIN_DURATION_MIN;
 }
 
@@ -64,4 +64,11 @@ export function explainDuration({
 /** Returns the timer's minutes for `{ spf, waterResistance, activity, skinType, uv }`. */
 export function calculateDuration(parameters) {
   return explainDuration(parameters).durationMin;
+}
+
+/** Returns the most minutes that can remain of `{ spf, waterResistance }` after a `waterExposed` event. */
+export function getExposureLimitMin({ spf, waterResistance }, { kind, skinType, uvFactor }) {
+  return kind === 'sweat'
+    ? getWetLimitMin(waterResistance)
+    : calculateDuration({ spf, waterResistance, activity: 'swim', skinType, uvFactor });
 }

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { createTextSchema } from './fields.js';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MIN = 10;
 
 const EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 const CODE_MESSAGE = 'Enter the six-digit code from the email.';

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import {
   activitySchema,
   createIntegerSchema,
+  skinTypeSchema,
   spfSchema,
   sunscreenNameSchema,
   timestampSchema,
@@ -46,7 +47,11 @@ export const sessionEventSchema = v.variant('type', [
   }),
   // A null `uvFactor` updates the forecast and leaves the timer unchanged.
   createEventSchema('uvChanged', { ...observationEntries, uvFactor: v.nullable(uvFactorSchema) }),
-  createEventSchema('waterExposed', { kind: v.picklist(['swim', 'sweat']), limitMin: durationSchema }),
+  createEventSchema('waterExposed', {
+    kind: v.picklist(['swim', 'sweat']),
+    skinType: skinTypeSchema,
+    uvFactor: uvFactorSchema,
+  }),
   createEventSchema('reverted', { targetEventId: idSchema }),
   // Expires a timer that cannot be trusted, and moves the events in `shiftedEventIds` back by `shiftMs`.
   createEventSchema('invalidated', {

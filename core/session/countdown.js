@@ -1,16 +1,17 @@
 // The countdown of one Application. While it is paused, its deadlines are relative to `pausedAt`.
 import { MINUTE_MS } from '../time.js';
-import { BASE_DURATION_MIN, getMaxDurationMin } from '../timer.js';
+import { BASE_DURATION_MIN, getExposureLimitMin, getMaxDurationMin } from '../timer.js';
 
 const PROMPT_LEAD_MS = 10 * MINUTE_MS;
 const NO_REPLY_TIMEOUT_MS = 60 * MINUTE_MS;
 export const FOLLOW_UP_DELAY_MS = 30 * MINUTE_MS;
 
 export function startCountdown(appliedEvent) {
-  const { timestamp, durationMin, uvFactor } = appliedEvent;
+  const { timestamp, durationMin, uvFactor, spf, waterResistance } = appliedEvent;
   const expiresAt = timestamp + durationMin * MINUTE_MS;
   const maxDurationMs = getMaxDurationMin(appliedEvent) * MINUTE_MS;
   return {
+    sunscreen: { spf, waterResistance },
     expiresAt,
     durationMs: durationMin * MINUTE_MS,
     maxDurationMs,
@@ -81,8 +82,13 @@ const REDUCERS = {
   resumed: confirmExposure,
   exposureConfirmed: confirmExposure,
   uvChanged: rescaleRemainder,
-  waterExposed: (countdown, { kind, limitMin, timestamp }) =>
-    limitRemainder(countdown, limitMin * MINUTE_MS, kind, timestamp),
+  waterExposed: (countdown, event) =>
+    limitRemainder(
+      countdown,
+      getExposureLimitMin(countdown.sunscreen, event) * MINUTE_MS,
+      event.kind,
+      event.timestamp,
+    ),
   towelDried: (countdown, { timestamp }) => ({
     ...limitRemainder(countdown, 0, 'towel', timestamp),
     confirmedAt: timestamp,

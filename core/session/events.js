@@ -1,8 +1,8 @@
 // Builds the fields of events that depend on app state. The caller adds `id` and `timestamp`.
 import { listSunscreens, hasFeature } from '../tier.js';
 import { DAY_MS, getDeviceUtcOffset, HOUR_MS } from '../time.js';
-import { calculateDuration, getWetLimitMin } from '../timer.js';
-import { getSnapshotSeries, getTimerUv } from '../uv/currentConditions.js';
+import { calculateDuration } from '../timer.js';
+import { getSnapshotSeries, getTimerUv, isSnapshotUnreliable } from '../uv/currentConditions.js';
 import { getForecastDays } from '../uv/forecastDays.js';
 
 const MAX_BACKDATE_MS = 2 * HOUR_MS;
@@ -11,7 +11,9 @@ function buildObservation(state, timestamp) {
   const uvSeries = state.snapshot ? getSnapshotSeries(state.snapshot).uvNow : [];
   return {
     ...getTimerUv(state, timestamp),
-    sunset: getForecastDays(state.snapshot, timestamp)?.today.sunset ?? null,
+    sunset: isSnapshotUnreliable(state)
+      ? null
+      : (getForecastDays(state.snapshot, timestamp)?.today.sunset ?? null),
     utcOffsetMinutes: getDeviceUtcOffset(timestamp),
     forecast: uvSeries.filter(({ time }) => time > timestamp - HOUR_MS && time <= timestamp + DAY_MS),
   };
@@ -39,18 +41,14 @@ export function buildUvChangedEvent(state, timestamp) {
 }
 
 /** `kind` is swim, sweat or towel. */
-export function buildWetEvent(state, { kind, application }, timestamp) {
+export function buildWetEvent(state, kind, timestamp) {
   if (kind === 'towel') return { type: 'towelDried' };
-  const limitMin =
-    kind === 'sweat'
-      ? getWetLimitMin(application.waterResistance)
-      : calculateDuration({
-          ...application,
-          activity: 'swim',
-          skinType: state.profile.skinType,
-          ...getTimerUv(state, timestamp),
-        });
-  return { type: 'waterExposed', kind, limitMin };
+  return {
+    type: 'waterExposed',
+    kind,
+    skinType: state.profile.skinType,
+    uvFactor: getTimerUv(state, timestamp).uvFactor,
+  };
 }
 
 /**

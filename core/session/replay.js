@@ -1,10 +1,12 @@
 // Folds ordered events into sessions. An `applied` event starts a session when none is open.
-import { HOUR_MS } from '../time.js';
+import { DAY_MS, HOUR_MS } from '../time.js';
 import { getPromptState, reduceCountdown, startCountdown } from './countdown.js';
 import { sortEvents } from './eventOrder.js';
 
 const END_AFTER_SUNSET_MS = 3 * HOUR_MS;
 const END_AFTER_APPLICATION_MS = 12 * HOUR_MS;
+// A backdated timer runs without a break up to the tap that logged it. Only getting wet shortens it.
+const SUPERSEDED_EVENT_TYPES = ['paused', 'ended', 'invalidated', 'uvChanged'];
 
 /** Returns when and why `session` ends if no further event arrives. */
 export function getAutomaticEnd({ countdown, applications, observations }) {
@@ -14,7 +16,7 @@ export function getAutomaticEnd({ countdown, applications, observations }) {
   const limit = isSunsetAhead
     ? { timestamp: sunset + END_AFTER_SUNSET_MS, reason: 'sunset' }
     : { timestamp: event.timestamp + END_AFTER_APPLICATION_MS, reason: 'timeLimit' };
-  // A refresh for another location can move the limit into the past.
+  // A refresh that reports no sunset can move the limit into the past.
   limit.timestamp = Math.max(limit.timestamp, observedAt);
 
   const { noReplyAt, countedUntil } = getPromptState(countdown);
@@ -64,20 +66,24 @@ function advanceSession(session, timestamp) {
   }
 }
 
+/** A refresh must not prolong the session to the next day's sunset, nor end it at once with another location's. */
+function selectSunset(previousSunset, { sunset, timestamp }) {
+  if (sunset === null) return null;
+  const isNextDay = previousSunset !== null && Math.abs(sunset - previousSunset - DAY_MS) < HOUR_MS;
+  return isNextDay || sunset + END_AFTER_SUNSET_MS <= timestamp ? previousSunset : sunset;
+}
+
 function applyEvent(session, event) {
-  if (event.type === 'applied' || event.type === 'uvChanged') {
-    // After midnight a refresh reports the next day's sunset, which must not prolong the session.
-    const previousSunset = event.type === 'uvChanged' ? session.observations.at(-1).sunset : null;
-    const isNextDay = previousSunset !== null && event.timestamp > previousSunset;
-    session.observations.push(isNextDay ? { ...event, sunset: previousSunset } : event);
+  if (event.type === 'uvChanged') {
+    session.observations.push({ ...event, sunset: selectSunset(session.observations.at(-1).sunset, event) });
   }
   if (event.type === 'applied') {
+    session.observations.push(event);
     session.countdown = startCountdown(event);
     session.applications.push({ event, countdown: session.countdown });
     return;
   }
-  const isOverridable = event.type === 'ended' || event.type === 'invalidated';
-  if (isOverridable && isBeforeBackdatedTap(session, event.timestamp)) return;
+  if (SUPERSEDED_EVENT_TYPES.includes(event.type) && isBeforeBackdatedTap(session, event.timestamp)) return;
   if (event.type === 'ended') {
     endSession(session, { timestamp: event.timestamp, reason: 'manual' });
     return;

@@ -8,7 +8,7 @@ export const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
 /**
  * Returns the `invalidated` event to record when the clock has moved back into the latest session, or
- * null. The event moves all earlier events before `now`, so that later taps sort after them.
+ * null. The event moves that session before `now`, so that later taps sort after it.
  */
 export function detectClockRollback({ events, lastObservedAt }, now) {
   const normalizedEvents = normalizeEvents(events);
@@ -16,10 +16,18 @@ export function detectClockRollback({ events, lastObservedAt }, now) {
   const observedAt = Math.max(lastObservedAt ?? 0, lastRecordedAt);
   if (observedAt - now <= CLOCK_TOLERANCE_MS) return null;
 
-  const session = replayEvents(normalizedEvents, observedAt).at(-1);
-  const sessionEndAt = session ? (session.end?.timestamp ?? observedAt) : 0;
-  const overlapMs = Math.max(sessionEndAt, lastRecordedAt) - now;
+  const periods = replayEvents(normalizedEvents, observedAt).map(({ applications, end }) => ({
+    start: applications[0].event.timestamp,
+    end: end?.timestamp ?? observedAt,
+  }));
+  const overlapMs = Math.max(periods.at(-1)?.end ?? 0, lastRecordedAt) - now;
   if (overlapMs <= CLOCK_TOLERANCE_MS) return null;
+
+  // An earlier session moves only if the events that move would otherwise land inside it.
+  const shiftedFrom = periods.reduceRight(
+    (cutoff, { start, end }) => (end >= cutoff - overlapMs - 1 ? Math.min(start, cutoff) : cutoff),
+    normalizedEvents.find(({ timestamp }) => timestamp > now)?.timestamp ?? now + overlapMs,
+  );
   return {
     type: 'invalidated',
     // Deterministic, so that two processes that detect one rollback record it once.
@@ -27,7 +35,7 @@ export function detectClockRollback({ events, lastObservedAt }, now) {
     timestamp: now,
     cause: 'clock',
     shiftMs: overlapMs + 1,
-    shiftedEventIds: normalizedEvents.map(({ id }) => id),
+    shiftedEventIds: normalizedEvents.filter(({ timestamp }) => timestamp >= shiftedFrom).map(({ id }) => id),
   };
 }
 

@@ -24,7 +24,11 @@ function describeReliability(state, { uv, basis, isStale }) {
   if (!state.profile) return { note: 'Tap to set up' };
   if (uv === null) return { note: 'Tap to refresh' };
   if (isStale) return { note: `Stale ${basis}`, warning: 'Stale' };
-  if (isSnapshotDistant(state)) return { note: 'You’ve moved', warning: 'Moved' };
+  if (isSnapshotDistant(state)) {
+    return state.devicePosition
+      ? { note: 'You’ve moved', warning: 'Moved' }
+      : { note: 'Location is off', warning: 'Stale' };
+  }
   if (basis === 'forecast') return { note: 'Forecast' };
   return { note: `Reading at ${formatTime(Date.parse(state.snapshot.fetchedAt), getClockFormat(state))}` };
 }

@@ -48,12 +48,12 @@ function resolveField(snapshot, field, now) {
  * Returns the best estimate at `now`: `uv` (rounded, null when unknown), the timer's `uvFactor`,
  * `basis` (reading, forecast or unknown) and `isStale`.
  */
-export function getCurrentUv(snapshot, now, { isDistant = false } = {}) {
+export function getCurrentUv(snapshot, now) {
   const { value, basis } = resolveField(snapshot, 'uvNow', now);
   const uv = roundUv(value);
   const isStale = Boolean(snapshot) && Math.abs(getSnapshotAgeMs(snapshot, now)) > STALE_AGE_MS;
-  const isUnreliable = isDistant || (isStale && basis === 'reading');
-  const uvFactor = isUnreliable ? Math.min(getUvFactor(uv), UNKNOWN_UV_FACTOR) : getUvFactor(uv);
+  const uvFactor =
+    isStale && basis === 'reading' ? Math.min(getUvFactor(uv), UNKNOWN_UV_FACTOR) : getUvFactor(uv);
   return { uv, uvFactor, basis, isStale };
 }
 
@@ -64,17 +64,30 @@ export function getCurrentWeather(snapshot, now) {
   };
 }
 
-/** Returns true when the snapshot was fetched for the device's position and the device has since left it. */
+/** Returns true when the snapshot is for the device's position and the device is not known to be near it. */
 export function isSnapshotDistant({ snapshot, devicePosition }) {
   return (
     snapshot?.origin === 'device' &&
-    Boolean(devicePosition) &&
-    getDistanceKm(snapshot, devicePosition) > MAX_SNAPSHOT_DISTANCE_KM
+    (!devicePosition || getDistanceKm(snapshot, devicePosition) > MAX_SNAPSHOT_DISTANCE_KM)
   );
 }
 
-/** Returns the `{ uv, uvFactor }` for a timer that starts at `timestamp`. */
+/** Returns how far the device's clock was ahead of the server's at the fetch, or 0 when that does not matter. */
+export function getClockErrorMs(snapshot) {
+  const errorMs = snapshot?.receivedAt ? getSnapshotAgeMs(snapshot, snapshot.receivedAt) : 0;
+  return Math.abs(errorMs) > FRESH_AGE_MS ? errorMs : 0;
+}
+
+/** Returns true when the snapshot may describe another location or another time of day than the user's. */
+export function isSnapshotUnreliable(state) {
+  return isSnapshotDistant(state) || getClockErrorMs(state.snapshot) !== 0;
+}
+
+/** Returns the `{ uv, uvFactor }` for a timer that starts at `timestamp`. If the clocks disagree, the lower factor applies. */
 export function getTimerUv(state, timestamp) {
-  const { uv, uvFactor } = getCurrentUv(state.snapshot, timestamp, { isDistant: isSnapshotDistant(state) });
-  return { uv, uvFactor };
+  const { snapshot } = state;
+  const { uv, uvFactor } = getCurrentUv(snapshot, timestamp);
+  if (!isSnapshotUnreliable(state)) return { uv, uvFactor };
+  const serverTimeFactor = getCurrentUv(snapshot, timestamp - getClockErrorMs(snapshot)).uvFactor;
+  return { uv, uvFactor: Math.min(uvFactor, serverTimeFactor, UNKNOWN_UV_FACTOR) };
 }

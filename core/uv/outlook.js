@@ -1,14 +1,20 @@
 import { PROTECTION_UV } from './bands.js';
-import { getCurrentUv, isSnapshotDistant } from './currentConditions.js';
+import { getCurrentUv, isSnapshotUnreliable } from './currentConditions.js';
 import { getForecastDays } from './forecastDays.js';
+
+/** Returns the UV at `now` if advice may rest on it, and otherwise null. */
+export function getReliableUv(state, now) {
+  const { uv, basis, isStale } = getCurrentUv(state.snapshot, now);
+  return (isStale && basis === 'reading') || isSnapshotUnreliable(state) ? null : uv;
+}
 
 /**
  * Answers "do I need sunscreen now?". Returns a `kind` and, where one applies, the `time` at which the
  * answer changes with the location's `utcOffsetMinutes`. Only reliable data yields a negative answer.
  */
 export function getSunOutlook(state, now) {
-  const { uv, basis, isStale } = getCurrentUv(state.snapshot, now);
-  if (uv === null || (isStale && basis === 'reading') || isSnapshotDistant(state)) return { kind: 'unknown' };
+  const uv = getReliableUv(state, now);
+  if (uv === null) return { kind: 'unknown' };
 
   const { today, tomorrow, isAfterSunset } = getForecastDays(state.snapshot, now);
   const { peakHours, utcOffsetMinutes } = today;

@@ -3,7 +3,7 @@ import { MIN_TARGET_SIZE } from '../styles/theme';
 import { createGuardedHandler } from './tapGuard';
 
 /** The base of every control: a thumb-sized target with pressed, hovered and disabled states. */
-export function Touchable({ role = 'button', disabled, onPress, style, ...props }) {
+export function Touchable({ role = 'button', disabled, isToggle, onPress, style, ...props }) {
   // react-native-web handles the space key only for buttons.
   function handleKeyDown(event) {
     if (event.key !== ' ' || disabled) return;
@@ -15,7 +15,7 @@ export function Touchable({ role = 'button', disabled, onPress, style, ...props 
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={createGuardedHandler(onPress)}
+      onPress={createGuardedHandler(onPress, isToggle)}
       onKeyDown={role === 'button' ? undefined : handleKeyDown}
       style={({ pressed, hovered }) => [
         styles.target,

@@ -17,10 +17,11 @@ function isRepeatedTap({ detail, timestamp, pageX, pageY }) {
 /**
  * Returns a press handler that ignores the second tap of a double tap when the first one hit another
  * control. Otherwise a double tap that closes a sheet could press Undo or Reapply beneath it.
+ * With `isToggle` it also ignores a second tap on the same control, which would reverse the first.
  */
-export function createGuardedHandler(onPress) {
+export function createGuardedHandler(onPress, isToggle = false) {
   return ({ currentTarget, nativeEvent }) => {
-    if (lastTap && lastTap.target !== currentTarget && isRepeatedTap(nativeEvent)) return;
+    if (lastTap && (isToggle || lastTap.target !== currentTarget) && isRepeatedTap(nativeEvent)) return;
     const { timestamp, pageX, pageY } = nativeEvent;
     lastTap = { target: currentTarget, timestamp, pageX, pageY };
     onPress();

@@ -33,6 +33,9 @@ export function createLifecycleActions(context) {
       actions.reloadState(),
     ]);
     actions.observeClock();
+    if (locationPermission !== 'granted' && store.getState().devicePosition) {
+      actions.saveRecords({ devicePosition: null });
+    }
     store.setState({ locationPermission, deviceFormat: locale.getDeviceFormat(), loadStatus: 'loaded' });
   }
 

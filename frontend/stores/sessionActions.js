@@ -9,12 +9,7 @@ import {
   SECOND_MS,
 } from '@noonring/core';
 import { getEventKey } from './persistence/records';
-import {
-  selectLatestApplication,
-  selectLatestSession,
-  selectOpenSession,
-  selectRepeatSelection,
-} from './selectors';
+import { selectLatestSession, selectOpenSession, selectRepeatSelection } from './selectors';
 
 const DOUBLE_TAP_WINDOW_MS = 2 * SECOND_MS;
 
@@ -97,9 +92,6 @@ export function createSessionActions({ store, services, repository, actions }) {
     confirmExposure: () => recordEvent(() => ({ type: 'exposureConfirmed' })),
     endSession: () => recordEvent(() => ({ type: 'ended' })),
     recordUvChange: () => recordEvent(buildUvChangedEvent),
-    recordWetSkin: (kind) =>
-      recordEvent((state, timestamp) =>
-        buildWetEvent(state, { kind, application: selectLatestApplication(state) }, timestamp),
-      ),
+    recordWetSkin: (kind) => recordEvent((state, timestamp) => buildWetEvent(state, kind, timestamp)),
   };
 }

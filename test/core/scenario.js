@@ -6,7 +6,7 @@ import {
   getSessionStatus,
   MINUTE_MS,
 } from '@noonring/core';
-import { buildProfile, buildSnapshot, buildSunscreen, START_TIME } from '../support/records.js';
+import { buildProfile, buildSnapshot, buildSunscreen, LISBON, START_TIME } from '../support/records.js';
 
 process.env.TZ = 'Europe/Lisbon';
 
@@ -34,7 +34,7 @@ export function buildState(overrides) {
     archivedEventIds: [],
     lastObservedAt: null,
     snapshot: buildSnapshot(),
-    devicePosition: null,
+    devicePosition: LISBON,
     preferences: { clockFormat: '24h' },
     notificationPermission: 'granted',
     notificationLog: {},
@@ -74,9 +74,6 @@ export function createScenario(overrides) {
       state.snapshot = uv === null ? null : buildSnapshot({ uv, fetchedAt: toTimestamp(minute) });
       return addEvent(minute, buildUvChangedEvent(state, toTimestamp(minute)));
     },
-    recordWetSkin(minute, kind) {
-      const application = getStatus(minute)?.applications.at(-1) ?? buildSunscreen();
-      return addEvent(minute, buildWetEvent(state, { kind, application }, toTimestamp(minute)));
-    },
+    recordWetSkin: (minute, kind) => addEvent(minute, buildWetEvent(state, kind, toTimestamp(minute))),
   };
 }

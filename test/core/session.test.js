@@ -175,3 +175,44 @@ test('a rollback does not revive a session that had ended', () => {
   assert.equal(getRing(30), 'empty 0');
   assert.equal(detectClockRollback(scenario.state, toTimestamp(141)), null);
 });
+
+test('an earlier pause does not freeze an application that is later dated before it', () => {
+  scenario.addEvent(20, 'paused');
+  scenario.applySunscreen(15, { recordedMinute: 105 });
+  assert.equal(getRing(105), 'expired 0');
+});
+
+test('a swim limits a backdated application by that application’s own label', () => {
+  scenario.recordWetSkin(40, 'swim');
+  scenario.applySunscreen(30, { recordedMinute: 75, activity: 'everyday', waterResistance: 0 });
+  assert.equal(toMinute(scenario.getStatus(75).timer.expiresAt), 60);
+});
+
+test('the sunset of a distant snapshot does not end a session', () => {
+  scenario = createScenario({ devicePosition: { lat: 25.77, lon: -80.19 } });
+  scenario.applySunscreen(SUNSET_MINUTE + 170);
+  assert.equal(scenario.getStatus(SUNSET_MINUTE + 190).state, 'active');
+});
+
+test('a refresh for another location takes its sunset, unless that would end the session at once', () => {
+  const observeSunset = (minute, sunsetMinute) => {
+    scenario.refreshUv(minute, 4);
+    scenario.state.events.at(-1).sunset = toTimestamp(sunsetMinute);
+    return toMinute(scenario.getStatus(minute).timer.automaticEndAt);
+  };
+  scenario.addEvent(5, 'paused');
+  assert.equal(observeSunset(10, -300), SUNSET_MINUTE + 180);
+  assert.equal(observeSunset(SUNSET_MINUTE + 60, 900), 1080);
+});
+
+test('correcting a clock that was far ahead leaves earlier sessions where they were', () => {
+  scenario.applySunscreen(30 * 24 * 60);
+  const sessions = listSessions(scenario.state, toTimestamp(500));
+  assert.deepEqual(
+    sessions.map(({ state, startedAt }) => [state, Math.round(toMinute(startedAt))]),
+    [
+      ['ended', 0],
+      ['expired', 500],
+    ],
+  );
+});

@@ -149,3 +149,11 @@ testProperty('a clock that moves back never shows protection', ({ events, now })
     );
   }
 });
+
+testProperty('at the tap that logs it, no timer ends later than Apply said', ({ events }) => {
+  events.forEach((event, index) => {
+    if (event.type !== 'applied') return;
+    const { timer } = getSessionStatus({ events: events.slice(0, index + 1) }, event.recordedAt);
+    assert.ok(timer.expiresAt <= event.timestamp + event.durationMin * MINUTE_MS);
+  });
+});

@@ -120,7 +120,7 @@ test('the minimal snapshot gives its UV, and its past sunset does not make it ni
 
 test('the outlook follows the day', () => {
   const getKind = (time, state) =>
-    getSunOutlook({ snapshot: morningSnapshot, ...state }, parseLocalTime(time)).kind;
+    getSunOutlook(buildState({ snapshot: morningSnapshot, ...state }), parseLocalTime(time)).kind;
   assert.deepEqual(
     ['07:00', '13:00', '19:00', '23:00'].map((time) => getKind(time)),
     ['neededLater', 'neededUntil', 'lowForRestOfDay', 'neededTomorrow'],
@@ -150,4 +150,24 @@ test('the plan starts 15 minutes before the peak hours and covers them without a
     ],
   );
   assert.equal(volumeMl, 210);
+});
+
+test('with the position unknown, a low forecast gives no reassurance, no plan and the cautious factor', () => {
+  const state = buildState({ snapshot: buildSnapshot({ uv: 1 }), devicePosition: null });
+  const plan = buildDayPlan(state, { sunscreen: buildSunscreen(), activity: 'hike' }, START_TIME);
+  assert.deepEqual(
+    [getSunOutlook(state, START_TIME).kind, plan, getTimerUv(state, START_TIME).uvFactor],
+    ['unknown', null, 85],
+  );
+});
+
+test('on a device whose clock is hours out, the timer follows the higher UV of the two clocks', () => {
+  const receivedAt = parseLocalTime('18:00');
+  const state = buildState({
+    snapshot: buildSnapshot({ uv: createDailyUvCurve(9), fetchedAt: parseLocalTime('13:00'), receivedAt }),
+  });
+  assert.deepEqual(
+    [getSunOutlook(state, receivedAt).kind, getTimerUv(state, receivedAt).uvFactor],
+    ['unknown', 75],
+  );
 });

@@ -64,7 +64,7 @@ test.describe('an 80-minute timer', () => {
     await app.tapButton('I’m inside');
     await clock.advanceMinutes(70);
     await expectRing(app, 'Paused, 60 minutes left, 75%');
-    await app.tapButton('Back outside');
+    await app.getButton('Back outside').dblclick();
     await expectRing(app, 'Protected, 30 minutes left, 38%');
     await app.tapButton('I’m inside');
     await clock.advanceMinutes(30);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActiveSunscreenNotice } from '../../components/ActiveSunscreenNotice';
 import { ActivityPicker } from '../../components/ActivityPicker';
 import { Button } from '../../components/Button';
-import { DistanceNotice } from '../../components/DistanceNotice';
+import { UvReliabilityNotice } from '../../components/UvReliabilityNotice';
 import { StackScreen } from '../../components/StackScreen';
 import { SunscreenCard } from '../../components/SunscreenCard';
 import { SunscreenFields } from '../../components/SunscreenFields';
@@ -73,7 +73,7 @@ export function ApplyScreen({ navigation, route }) {
         </>
       }
     >
-      <DistanceNotice />
+      <UvReliabilityNotice />
       <ActiveSunscreenNotice />
       <SectionTitle>{hasSavedSunscreen ? 'Sunscreen' : 'Check your sunscreen'}</SectionTitle>
       {hasSavedSunscreen ? (

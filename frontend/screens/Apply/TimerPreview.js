@@ -23,9 +23,7 @@ function describeActivity({ activity, waterResistance }) {
 
 function describeUv({ uv, uvFactor }) {
   if (uv === null) return 'UV unknown, so assumed high';
-  return uvFactor === getUvFactor(uv)
-    ? `UV ${uv}, ${getUvBand(uv).label}`
-    : 'UV out of date, so assumed high';
+  return uvFactor === getUvFactor(uv) ? `UV ${uv}, ${getUvBand(uv).label}` : 'UV uncertain, so assumed high';
 }
 
 const ADJUSTMENT_LABELS = {

@@ -1,10 +1,10 @@
-import { getCurrentUv, getUvBand } from '@noonring/core';
+import { getReliableUv, getUvBand } from '@noonring/core';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useAppState } from '../../stores/hooks';
 
 export function AdviceCard() {
-  const band = useAppState(({ snapshot, now }) => getUvBand(getCurrentUv(snapshot, now).uv));
+  const band = useAppState((state) => getUvBand(getReliableUv(state, state.now)));
   if (!band) return null;
   return (
     <Card title={`When UV is ${band.label.toLowerCase()}`}>

@@ -1,4 +1,4 @@
-import { buildWetEvent } from '@noonring/core';
+import { buildWetEvent, getExposureLimitMin } from '@noonring/core';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
@@ -16,7 +16,7 @@ const OPTIONS = [
 function describeEffect(state, kind) {
   const session = selectOpenSession(state);
   if (!session || kind === 'towel') return 'Ends your protection now';
-  const { limitMin } = buildWetEvent(state, { kind, application: session.applications.at(-1) }, state.now);
+  const limitMin = getExposureLimitMin(session.applications.at(-1), buildWetEvent(state, kind, state.now));
   return limitMin < session.timer.minutesLeft
     ? `Cuts your timer to ${limitMin} min`
     : 'Your timer already allows for this';

@@ -10,32 +10,11 @@ import { GotWetSheet } from './GotWetSheet';
 import { SessionSummarySheet } from './SessionSummary';
 
 /** Each button keeps its position in every state, so that a double tap cannot land on another action. */
-export function SessionButtons({ session }) {
-  const navigation = useNavigation();
+function OpenSessionButtons({ session, onApply, onEnd }) {
   const actions = useActions();
   const showUndoToast = useUndoToast();
   const { width } = useLayout();
   const [isWetSheetOpen, setIsWetSheetOpen] = useState(false);
-  const [endEventId, setEndEventId] = useState(null);
-
-  function openApply() {
-    hideToast();
-    navigation.navigate('Apply');
-  }
-
-  function handleEnd() {
-    hideToast();
-    setEndEventId(actions.endSession());
-  }
-
-  if (!session) {
-    return (
-      <>
-        <Button label="Apply" onPress={openApply} />
-        {endEventId && <SessionSummarySheet endEventId={endEventId} onClose={() => setEndEventId(null)} />}
-      </>
-    );
-  }
 
   const { minutesLeft, canResume } = session.timer;
   const isPaused = session.state === 'paused';
@@ -49,7 +28,7 @@ export function SessionButtons({ session }) {
     isPaused
       ? { label: 'Back outside', variant: 'white', onPress: actions.resumeSession }
       : { label: 'I’m inside', icon: 'home-outline', onPress: actions.pauseSession },
-    { label: 'End session', icon: 'stop-circle-outline', onPress: handleEnd },
+    { label: 'End session', icon: 'stop-circle-outline', onPress: onEnd },
   ].slice(isPaused && !canResume ? 2 : 0);
 
   return (
@@ -61,13 +40,14 @@ export function SessionButtons({ session }) {
           style={styles.reapply}
           onPress={() => showUndoToast('Reapplied', actions.reapplySunscreen())}
         />
-        <Button label="Apply" variant="secondary" style={styles.apply} onPress={openApply} />
+        <Button label="Apply" variant="secondary" style={styles.apply} onPress={onApply} />
       </View>
       <View style={[styles.row, styles.secondaryRow]}>
         {secondaryButtons.map(({ icon, ...props }, index) => (
           <Button
             key={index}
             isSmall
+            isToggle
             variant="secondary"
             icon={width >= 375 ? icon : undefined}
             style={styles.secondary}
@@ -77,6 +57,30 @@ export function SessionButtons({ session }) {
       </View>
       {isWetSheetOpen && <GotWetSheet onClose={() => setIsWetSheetOpen(false)} />}
     </View>
+  );
+}
+
+export function SessionButtons({ session }) {
+  const navigation = useNavigation();
+  const { endSession } = useActions();
+  const [endEventId, setEndEventId] = useState(null);
+
+  function handleApply() {
+    hideToast();
+    navigation.navigate('Apply');
+  }
+
+  function handleEnd() {
+    hideToast();
+    setEndEventId(endSession());
+  }
+
+  if (session) return <OpenSessionButtons session={session} onApply={handleApply} onEnd={handleEnd} />;
+  return (
+    <>
+      <Button label="Apply" onPress={handleApply} />
+      {endEventId && <SessionSummarySheet endEventId={endEventId} onClose={() => setEndEventId(null)} />}
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import { formatCount, getCurrentUv } from '@noonring/core';
+import { formatCount, getReliableUv } from '@noonring/core';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Sheet, useOpenSheetTitle } from '../../components/Sheet';
@@ -11,9 +11,7 @@ const TITLE = 'Still outside?';
 
 function selectDuePrompt(state) {
   const { isPromptDue, promptAt, minutesLeft, expiresAt } = selectOpenSession(state)?.timer ?? {};
-  return isPromptDue
-    ? { promptAt, minutesLeft, expiresAt, uv: getCurrentUv(state.snapshot, state.now).uv }
-    : null;
+  return isPromptDue ? { promptAt, minutesLeft, expiresAt, uv: getReliableUv(state, state.now) } : null;
 }
 
 /** Opens while a prompt is due. Closing it is not an answer. */

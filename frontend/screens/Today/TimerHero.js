@@ -1,4 +1,4 @@
-import { getActivityLabel, getCurrentUv, getRingDisplay, getSunOutlook } from '@noonring/core';
+import { getActivityLabel, getReliableUv, getRingDisplay, getSunOutlook } from '@noonring/core';
 import { StyleSheet, View } from 'react-native';
 import { ProtectionRing } from '../../components/ProtectionRing';
 import { TabHeader } from '../../components/TabScreen';
@@ -46,7 +46,7 @@ export function TimerHero() {
     );
   });
   const outlook = useDerivedState((state) => getSunOutlook(state, state.now));
-  const uvLevel = useAppState(({ snapshot, now }) => describeUvLevel(getCurrentUv(snapshot, now).uv));
+  const uvLevel = useAppState((state) => describeUvLevel(getReliableUv(state, state.now)));
   const { headline, detail, note } = getStatusText(session, describeOutlook(outlook, formatTime), formatTime);
 
   return (

@@ -1,7 +1,7 @@
 import { isSnapshotDistant } from '@noonring/core';
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/Banner';
-import { DistanceNotice } from '../../components/DistanceNotice';
+import { UvReliabilityNotice } from '../../components/UvReliabilityNotice';
 import { ReminderNotice } from '../../components/ReminderNotice';
 import { useActions, useAppState } from '../../stores/hooks';
 import { selectHasLocation, selectOpenSession } from '../../stores/selectors';
@@ -60,7 +60,7 @@ export function TodayBanners() {
         />
       )}
       <UvProblemBanner />
-      <DistanceNotice />
+      <UvReliabilityNotice />
       <ReminderNotice
         fireAt={expiresAt}
         hiddenKinds={expiresAt ? ['openTab'] : ['openTab', 'unavailable', 'undetermined', 'inexactAlarms']}

@@ -1,12 +1,11 @@
 import { randomInt } from 'node:crypto';
-import { MINUTE_MS, SIGN_IN_CODE_LENGTH } from '@noonring/core';
+import { MINUTE_MS, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MIN } from '@noonring/core';
 import { ApiError } from '../../errors.js';
 import { attemptSignInCode, replaceSignInCode } from '../../models/signInCodeModel.js';
 import { upsertUser } from '../../models/userModel.js';
 import { createCodeRequestLimiter } from './codeRequestLimiter.js';
 import { renderSignInMail } from './signInMail.js';
 
-const VALIDITY_MINUTES = 10;
 const MAX_ATTEMPTS = 5;
 
 export function createEmailSignInService({ database, clock, mailer, hasher, tokens }) {
@@ -18,7 +17,10 @@ export function createEmailSignInService({ database, clock, mailer, hasher, toke
     const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
     // A failed send leaves the previous code valid and does not count against the email address.
     try {
-      await mailer.sendMail({ to: email, ...renderSignInMail({ code, validityMinutes: VALIDITY_MINUTES }) });
+      await mailer.sendMail({
+        to: email,
+        ...renderSignInMail({ code, validityMinutes: SIGN_IN_CODE_LIFETIME_MIN }),
+      });
     } catch (cause) {
       await limiter.refundRequest({ emailHash });
       throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message.', { cause });
@@ -27,7 +29,7 @@ export function createEmailSignInService({ database, clock, mailer, hasher, toke
       emailHash,
       codeHash: hasher.hashCode(email, code),
       attemptsLeft: MAX_ATTEMPTS,
-      expiresAt: clock.getNow() + VALIDITY_MINUTES * MINUTE_MS,
+      expiresAt: clock.getNow() + SIGN_IN_CODE_LIFETIME_MIN * MINUTE_MS,
     });
   }
 
