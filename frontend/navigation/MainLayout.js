@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { StillOutsideSheet } from '../screens/Today/StillOutsideSheet';
 import { useActions, useAppState } from '../stores/hooks';
@@ -9,12 +9,17 @@ import { isTab, openTab } from './tabs';
 
 /** Opens Sign-in when a 401 drops the token. It stays skippable, and a later launch does not reopen it. */
 function useSignInOnExpiry(navigation) {
-  const isExpired = useAppState(({ account }) => account?.token === null);
-  const wasExpired = useRef(isExpired);
+  const { acknowledgeSignInDue } = useActions();
+  const isSignInDue = useAppState((state) => state.isSignInDue);
   useEffect(() => {
-    if (isExpired && !wasExpired.current) navigation.navigate('SignIn');
-    wasExpired.current = isExpired;
-  }, [isExpired, navigation]);
+    if (!isSignInDue) return;
+    // On the first render the navigator stores its initial state after this effect has run.
+    const timeoutId = setTimeout(() => {
+      acknowledgeSignInDue();
+      navigation.navigate('SignIn');
+    });
+    return () => clearTimeout(timeoutId);
+  }, [acknowledgeSignInDue, isSignInDue, navigation]);
 }
 
 /** iOS cannot present a sheet over the system's share sheet or pickers, which the other tabs open. */

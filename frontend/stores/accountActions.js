@@ -16,6 +16,7 @@ export function createAccountActions({ store, services, repository, actions }) {
     } catch (error) {
       if (error.status === 401 && token !== null && store.getState().account?.token === token) {
         actions.saveRecords({ account: { ...account, token: null } });
+        store.setState({ isSignInDue: true });
       }
       throw error;
     }
@@ -24,11 +25,22 @@ export function createAccountActions({ store, services, repository, actions }) {
     return response;
   }
 
+  /** Stores the request, because the system may close the app while the user reads the email. */
+  async function requestSignInCode(email) {
+    await api.auth.requestCode(email);
+    await actions.saveRecords({ codeRequest: { email, sentAt: services.clock.getNow() } });
+  }
+
+  function forgetCodeRequest() {
+    return actions.saveRecords({ codeRequest: null });
+  }
+
   async function completeSignIn({ userId, email = null, token }) {
     const { account } = store.getState();
     if (account && account.userId !== userId) actions.endSession();
     await actions.switchAccount({ userId, email, token });
     await Promise.all([actions.syncAccount(), actions.refreshEntitlement()]);
+    forgetCodeRequest();
   }
 
   /** Resolves to false when the user cancels at the provider. */
@@ -56,7 +68,9 @@ export function createAccountActions({ store, services, repository, actions }) {
     const { ownerId } = store.getState();
     await sendAuthorized(api.auth.deleteAccount);
     await leaveAccount();
-    await repository.removeRecords(getRecordKey(ownerId, ''));
+    actions.saveRecords({ snapshot: null, devicePosition: null });
+    actions.updatePreferences({ city: null });
+    await repository.removeRecords(await repository.listKeys(getRecordKey(ownerId, '')));
   }
 
   return {
@@ -65,7 +79,9 @@ export function createAccountActions({ store, services, repository, actions }) {
     signOut,
     deleteAccount,
     listIdentityProviders: () => identity.providers,
-    requestSignInCode: (email) => api.auth.requestCode(email),
+    requestSignInCode,
+    forgetCodeRequest,
+    acknowledgeSignInDue: () => store.setState({ isSignInDue: false }),
     signInWithCode: async (email, code) => completeSignIn(await api.auth.verifyCode(email, code)),
   };
 }

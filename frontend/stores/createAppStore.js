@@ -60,6 +60,7 @@ function createInitialState({ clock, locale }) {
     hasSchedulingFailed: false,
     isRefreshingUv: false,
     uvError: null,
+    isSignInDue: false,
     syncStatus: 'idle',
     syncError: null,
     syncedAt: null,

@@ -19,6 +19,8 @@ export function createNotificationActions({ store, services, actions }) {
   /** Makes Push hold exactly the notifications that the current state calls for. */
   const reconcileNotifications = createSerialTask(async () => {
     if (!push) return;
+    // A stale permission would cancel the reminders that another tab has scheduled.
+    store.setState({ notificationPermission: await push.getPermission() });
     const state = store.getState();
     const now = clock.getNow();
     const schedule = buildNotificationSchedule(state, now);

@@ -44,9 +44,11 @@ export function createStorageActions(context) {
   }
 
   /** Loads the data of `account`, or of the guest for null. The account and its data change in one state update. */
-  function switchAccount(account) {
+  async function switchAccount(account) {
     repository.writeRecord(ACCOUNT_KEY, account);
-    return reloadState();
+    await reloadState();
+    // Moves whatever the guest logged while the first move was running.
+    await reloadState();
   }
 
   return {

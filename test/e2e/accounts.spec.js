@@ -53,6 +53,8 @@ test('sign-in names each error and accepts input as people type it', async ({ ap
 
   await requestCode(app, `  ${email.toUpperCase()} `);
   const expiredCode = await smtp.getLatestCode(email);
+  await app.getField('Six-digit code').waitFor();
+  await page.reload();
   await app.getField('Six-digit code').fill(expiredCode === '000000' ? '111111' : '000000');
   await expect(alert).toContainText('That code isn’t right');
   await expect(app.getText('new code in 30 s')).toBeVisible();

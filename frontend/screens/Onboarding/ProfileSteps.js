@@ -1,4 +1,5 @@
 import { PROFILE_DEFAULTS, spfInputSchema, timeOfDaySchema } from '@noonring/core';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { Banner } from '../../components/Banner';
@@ -24,10 +25,17 @@ function selectSkinType({ onboarding, profile }) {
 }
 
 export function SkinTypeStep({ frameProps, onDone }) {
+  const navigation = useNavigation();
   const { updateOnboarding, syncAccount } = useActions();
   const skinType = useAppState(selectSkinType);
   const hasRestoreFailed = useAppState(({ syncStatus, profile }) => syncStatus === 'failed' && !profile);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  async function handleRestore() {
+    await syncAccount();
+    navigation.reset({ routes: [{ name: 'Onboarding' }] });
+  }
+
   return (
     <StepFrame
       {...frameProps}
@@ -40,7 +48,7 @@ export function SkinTypeStep({ frameProps, onDone }) {
       {hasRestoreFailed && (
         <Banner
           message="Couldn’t load the profile saved in your account."
-          action={{ label: 'Try again', onPress: syncAccount }}
+          action={{ label: 'Try again', onPress: handleRestore }}
         />
       )}
       <SkinTypePicker value={skinType} onChange={(value) => updateOnboarding({ skinType: value })} />

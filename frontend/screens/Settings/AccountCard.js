@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
@@ -22,6 +23,8 @@ export function AccountCard() {
   const { signOut, deleteAccount } = useActions();
   const hasAccount = useAppState(({ account }) => account !== null);
   const [sheetProps, setSheetProps] = useState(null);
+  // A 401 opens Sign-in above this screen.
+  useFocusEffect(useCallback(() => () => setSheetProps(null), []));
   if (!hasAccount) return null;
 
   const signOutProps = {

@@ -1,10 +1,10 @@
-import { SECOND_MS, SIGN_IN_CODE_LENGTH } from '@noonring/core';
+import { SECOND_MS, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MIN } from '@noonring/core';
 import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { Text } from '../../components/Text';
 import { useRequest } from '../../components/useRequest';
-import { useActions } from '../../stores/hooks';
+import { useActions, useAppState } from '../../stores/hooks';
 import { CodeInput } from './CodeInput';
 import { SIGN_IN_ERROR_MESSAGES } from './errorMessages';
 
@@ -13,8 +13,8 @@ const RESEND_DELAY_MS = 30 * SECOND_MS;
 /** Reads the clock on each tick, because timers stop while the user is in the mail app. */
 function useResendCountdown() {
   const { getNow } = useActions();
-  const [sentAt, setSentAt] = useState(getNow);
-  const [now, setNow] = useState(sentAt);
+  const sentAt = useAppState(({ codeRequest }) => codeRequest?.sentAt ?? 0);
+  const [now, setNow] = useState(getNow);
   const secondsLeft = Math.ceil((RESEND_DELAY_MS - Math.max(0, now - sentAt)) / SECOND_MS);
   const isCounting = secondsLeft > 0;
 
@@ -24,14 +24,14 @@ function useResendCountdown() {
     return () => clearInterval(intervalId);
   }, [getNow, isCounting]);
 
-  return { secondsLeft, restartCountdown: () => setSentAt(getNow()) };
+  return secondsLeft;
 }
 
 export function CodeForm({ email, onChangeEmail, onSignedIn }) {
   const actions = useActions();
   const { isBusy, error, runRequest } = useRequest(SIGN_IN_ERROR_MESSAGES);
   const [code, setCode] = useState('');
-  const { secondsLeft, restartCountdown } = useResendCountdown();
+  const secondsLeft = useResendCountdown();
 
   async function handleChange(digits) {
     if (isBusy) return;
@@ -43,7 +43,7 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }) {
 
   function handleResend() {
     setCode('');
-    runRequest(() => actions.requestSignInCode(email).then(restartCountdown));
+    runRequest(() => actions.requestSignInCode(email));
   }
 
   return (
@@ -52,7 +52,8 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }) {
         Check your email
       </Text>
       <Text tone="textSecondary">
-        Enter the code we sent to <Text variant="label">{email}</Text>. It works for 10 minutes.
+        Enter the code we sent to <Text variant="label">{email}</Text>. It works for{' '}
+        {SIGN_IN_CODE_LIFETIME_MIN} minutes.
       </Text>
       <CodeInput value={code} onChange={handleChange} />
       <ErrorText message={error} />

@@ -1,3 +1,4 @@
+import { MINUTE_MS, SIGN_IN_CODE_LIFETIME_MIN } from '@noonring/core';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,18 +7,36 @@ import { Gradient } from '../../components/Gradient';
 import { Logo } from '../../components/Logo';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { Text } from '../../components/Text';
-import { useAppState } from '../../stores/hooks';
+import { useActions, useDerivedState } from '../../stores/hooks';
 import { radii, useTheme } from '../../styles/theme';
 import { useLayout } from '../../styles/useLayout';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 
+function selectInitialRequest({ account, codeRequest, now }) {
+  return {
+    email: codeRequest?.email ?? account?.email ?? '',
+    isCodeSent: now - codeRequest?.sentAt < SIGN_IN_CODE_LIFETIME_MIN * MINUTE_MS,
+  };
+}
+
 export function SignInView({ onDone, onSkip = onDone, skipLabel = 'Skip for now' }) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { isWide, isShort } = useLayout();
-  const accountEmail = useAppState(({ account }) => account?.email ?? '');
-  const [{ email, isCodeSent }, setRequest] = useState({ email: accountEmail, isCodeSent: false });
+  const { forgetCodeRequest } = useActions();
+  const initialRequest = useDerivedState(selectInitialRequest);
+  const [{ email, isCodeSent }, setRequest] = useState(initialRequest);
+
+  function handleChangeEmail() {
+    forgetCodeRequest();
+    setRequest({ email, isCodeSent: false });
+  }
+
+  function handleSkip() {
+    forgetCodeRequest();
+    onSkip();
+  }
 
   return (
     <ScreenFrame style={{ backgroundColor: theme.card, paddingTop: insets.top }}>
@@ -37,11 +56,7 @@ export function SignInView({ onDone, onSkip = onDone, skipLabel = 'Skip for now'
           <Gradient name="onboarding" style={[styles.form, isWide && styles.wideForm]}>
             <View style={styles.column}>
               {isCodeSent ? (
-                <CodeForm
-                  email={email}
-                  onChangeEmail={() => setRequest({ email, isCodeSent: false })}
-                  onSignedIn={onDone}
-                />
+                <CodeForm email={email} onChangeEmail={handleChangeEmail} onSignedIn={onDone} />
               ) : (
                 <EmailForm
                   initialEmail={email}
@@ -53,7 +68,7 @@ export function SignInView({ onDone, onSkip = onDone, skipLabel = 'Skip for now'
           </Gradient>
           <Gradient name="onboardingFooter" style={[styles.footer, { paddingBottom: insets.bottom + 24 }]}>
             <View style={styles.column}>
-              <Button label={skipLabel} variant="navy" onPress={onSkip} />
+              <Button label={skipLabel} variant="navy" onPress={handleSkip} />
             </View>
           </Gradient>
         </View>

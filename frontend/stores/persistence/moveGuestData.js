@@ -7,8 +7,8 @@ import { getEventKey, getRecordKey, getSunscreenKey } from './records';
  * account's are stored, so the next call completes an interrupted move.
  */
 export async function moveGuestData({ repository, archive }, userId) {
-  const guestPrefix = getRecordKey(GUEST_ID, '');
-  if ((await repository.listKeys(guestPrefix)).length === 0) return;
+  const guestKeys = await repository.listKeys(getRecordKey(GUEST_ID, ''));
+  if (guestKeys.length === 0) return;
 
   const guest = await readOwnerState(repository, GUEST_ID);
   const account = await readOwnerState(repository, userId);
@@ -29,5 +29,5 @@ export async function moveGuestData({ repository, archive }, userId) {
   }
 
   await archive.moveSessions(GUEST_ID, userId);
-  if (await repository.flushWrites()) await repository.removeRecords(guestPrefix);
+  if (await repository.flushWrites()) await repository.removeRecords(guestKeys);
 }

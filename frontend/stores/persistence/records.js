@@ -27,6 +27,7 @@ export const ONBOARDING_STEPS = [
 /** Each name is both a storage key suffix and a field of the app state. */
 export const DEVICE_RECORDS = {
   account: { schema: storedAccountSchema, defaultValue: null },
+  codeRequest: { schema: v.object({ email: v.string(), sentAt: timestampSchema }), defaultValue: null },
   onboarding: {
     schema: v.object({ step: v.picklist(ONBOARDING_STEPS), skinType: v.nullable(skinTypeSchema) }),
     defaultValue: { step: 'welcome', skinType: null },

@@ -78,8 +78,8 @@ export function createRepository({ storage, clock }, { onFlush, onQuarantine }) 
     }
   }
 
-  async function removeRecords(prefix) {
-    for (const key of await listKeys(prefix)) writeRecord(key, null);
+  function removeRecords(keys) {
+    for (const key of keys) writeRecord(key, null);
     return flushWrites();
   }
 

@@ -212,3 +212,18 @@ test('deleting the account removes its local data, but only once the server has 
   expect([...first.storage.entries].flat().filter((text) => text.includes(ownerId))).toEqual([]);
   expect(server.accounts.size).toBe(0);
 });
+
+test('a tap made while the guest’s data is being moved is kept', async () => {
+  const app = await startOnboardedApp();
+  await app.applySunscreen();
+  const { setItem } = app.storage;
+  app.storage.setItem = (key, text) => {
+    if (/:user-\d+:event:/.test(key)) {
+      app.storage.setItem = setItem;
+      app.actions.recordWetSkin('towel');
+    }
+    return setItem(key, text);
+  };
+  await signIn(app);
+  expect(app.getSession().state).toBe('expired');
+});

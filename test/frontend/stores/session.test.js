@@ -151,3 +151,10 @@ test('a slow response for the previous city is discarded', async () => {
   await slowRefresh;
   expect(app.getState().snapshot).toMatchObject({ locationName: 'Oslo', uvNow: 6 });
 });
+
+test('reminders are scheduled with the permission as it is now, not as it was at launch', async () => {
+  const app = await startOnboardedApp();
+  app.store.setState({ notificationPermission: 'undetermined' });
+  await app.applySunscreen();
+  expect(app.push.getPending()).toHaveLength(3);
+});
