@@ -5,7 +5,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync, useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { Dimensions, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { StorageNotice } from './components/StorageNotice';
@@ -16,6 +16,11 @@ import { AppStoreContext, useAppState } from './stores/hooks';
 import { getSchemeTheme, SchemeThemeContext } from './styles/theme';
 
 const FONTS = { Figtree_400Regular, Figtree_600SemiBold, Figtree_800ExtraBold, ...Ionicons.font };
+// Browsers report no initial metrics. Without any, the first render is empty and blanks the HTML shell.
+const INITIAL_METRICS = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, ...Dimensions.get('window') },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
 
 SplashScreen.preventAutoHideAsync();
 // Loads the fonts in parallel with the stored state. `useFonts` reports a failure.
@@ -48,7 +53,7 @@ export function App({ appStore, children }) {
   return (
     <AppStoreContext value={appStore}>
       <SchemeThemeContext value={theme}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SafeAreaProvider initialMetrics={INITIAL_METRICS}>
           <AppContent />
           {children}
         </SafeAreaProvider>

@@ -18,6 +18,7 @@ config.transformer.getTransformOptions = async (entryPoints, options, getDepende
   }
   const { transform } = await getTransformOptions(entryPoints, options, getDependencies);
   // On the web each module is evaluated at its first use, so the first screen does not wait for the others.
+  // Expo's tree shaking stays off: it restores eager evaluation for most screens.
   return { transform: { ...transform, inlineRequires: options.platform === 'web' } };
 };
 

@@ -5,7 +5,6 @@ import { promisify } from 'node:util';
 
 export const FRONTEND_DIRECTORY = path.resolve(import.meta.dirname, '../frontend');
 
-const TREE_SHAKING_ENVIRONMENT = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 const CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** Runs the Expo CLI offline in `projectDirectory`. Resolves with `{ stdout, stderr }`; a rejection quotes stderr. */
@@ -16,14 +15,8 @@ export function runExpo(cliArguments, { projectDirectory = FRONTEND_DIRECTORY, e
   });
 }
 
-/**
- * Writes the production bundles of `platforms` to `outputDirectory`, replacing its contents.
- * An export that includes the web is tree-shaken. Phone bundles match those that Xcode and Gradle build.
- */
-export function exportApp({ platforms, outputDirectory, projectDirectory, environment, flags = [] }) {
+/** Writes the production bundles of `platforms` to `outputDirectory`, replacing its contents. */
+export function exportApp({ platforms, outputDirectory, flags = [], ...runOptions }) {
   const platformFlags = platforms.flatMap((platform) => ['--platform', platform]);
-  return runExpo(['export', ...platformFlags, '--output-dir', outputDirectory, ...flags], {
-    projectDirectory,
-    environment: { ...(platforms.includes('web') && TREE_SHAKING_ENVIRONMENT), ...environment },
-  });
+  return runExpo(['export', ...platformFlags, '--output-dir', outputDirectory, ...flags], runOptions);
 }
