@@ -82,6 +82,8 @@ module.exports = {
       { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: palette.navy },
     ],
     'expo-background-task',
+    // An app built with Xcode 27 does not launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     './plugins/withAndroidStorageLimit',
     './plugins/withWidgetsAndWatch',
   ],

@@ -37,6 +37,19 @@ function withNotificationDelegates(config) {
           '    RNNotifications.addNativeDelegate(NotificationResponseQueue.shared)',
         ],
       },
+      // The scene delegate starts JavaScript, but a background launch connects no scene. The call is deferred
+      // so that in a foreground launch the scene, which has the launch URL, comes first; it then does nothing.
+      {
+        tag: 'background-launch',
+        anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
+        lines: [
+          '    DispatchQueue.main.async {',
+          '      let devMenu = factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default()',
+          '      factory.rootViewFactory.initializeReactHost(',
+          '        launchOptions: launchOptions, bundleConfiguration: factory.bundleConfiguration, devMenuConfiguration: devMenu)',
+          '    }',
+        ],
+      },
     ];
     modConfig.modResults.contents = insertions.reduce(insertLines, modConfig.modResults.contents);
     return modConfig;

@@ -37,15 +37,15 @@ test('the AppDelegate sets the notification delegates, then starts JavaScript, i
   const [launchMethod] = appDelegate.match(/didFinishLaunchingWithOptions launchOptions.*?\n {2}}/s);
   assert.match(
     launchMethod,
-    /startMonitorNotifications\(\).*addNativeDelegate\(NotificationResponseQueue\.shared\).*startReactNative\(/s,
+    /startMonitorNotifications\(\).*addNativeDelegate\(NotificationResponseQueue\.shared\).*initializeReactHost\(/s,
   );
   assert.match(appDelegate, /^internal import NotificationResponses$/m);
   assert.match(
     await readProjectFile('ios/Noonring/Noonring-Bridging-Header.h'),
     /^#import "RNNotifications\.h"$/m,
   );
-  // With scenes, React Native would start when a window connects, which a background launch never does.
-  assert.doesNotMatch(await readProjectFile('ios/Noonring/Info.plist'), /UIApplicationSceneManifest/);
+  assert.match(appDelegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+  assert.match(await readProjectFile('ios/Noonring/Info.plist'), /EXExpoAppSceneDelegate/);
 });
 
 test('iOS declares approximate foreground location, background refresh and no remote push', async () => {
