@@ -1,4 +1,11 @@
-import { findSeriesMaximum, getClockFormat, interpolateSeries, sliceSeries, UV_BANDS } from '@noonring/core';
+import {
+  ceilToStep,
+  findSeriesMaximum,
+  getClockFormat,
+  interpolateSeries,
+  sliceSeries,
+  UV_BANDS,
+} from '@noonring/core';
 import { curveMonotoneX, line } from 'd3-shape';
 import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import { AxisLabel, GridLines } from '../../components/charts/axes';
@@ -71,9 +78,10 @@ export function UvCurve({ day, hours, selectedHour, width, height }) {
   const scale = createTimeScale(hours, width);
   const { getX } = scale;
   const baseline = height - AXIS_HEIGHT;
-  const maxUv = Math.max(6, Math.ceil(findSeriesMaximum(day.series).value));
+  const peakUv = findSeriesMaximum(day.series).value;
+  const gridStep = peakUv > 12 ? 5 : 3;
+  const maxUv = ceilToStep(Math.max(6, peakUv), gridStep);
   const getY = (uv) => baseline - (uv / maxUv) * (baseline - PLOT_TOP);
-  const gridStep = maxUv > 13 ? 5 : 3;
   const labelStep = [2, 3, 4].find((step) => (step * width) / hours.length >= MIN_LABEL_SPACING) ?? 6;
 
   const buildCurve = (start, end) =>
