@@ -13,7 +13,7 @@ import { LockedHistory } from './LockedHistory';
 import { SessionRow } from './SessionRow';
 
 // A day with one session takes three list items: heading, row and an empty footer.
-const INITIAL_ITEM_COUNT = 21;
+const INITIAL_ITEM_COUNT = 17;
 const WINDOW_SIZE_VIEWPORTS = 7;
 
 function Header({ subtitle }) {
@@ -38,6 +38,23 @@ function SessionList() {
     [historyDays],
   );
 
+  // A list that mounts without items starts with an empty window, and only a deferred update extends it.
+  if (sections.length === 0) {
+    return (
+      <TabScrollView>
+        <Header subtitle="Kept on this device" />
+        {placeholder ?? (
+          <EmptyState
+            icon="time-outline"
+            title="No sessions yet"
+            message="Every timer you start is kept here, with each application and any time unprotected."
+            action={{ label: 'Start a timer', onPress: () => navigation.navigate('Apply') }}
+          />
+        )}
+      </TabScrollView>
+    );
+  }
+
   return (
     <SectionList
       testID="session-list"
@@ -46,23 +63,7 @@ function SessionList() {
       windowSize={WINDOW_SIZE_VIEWPORTS}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[tabStyles.content, styles.list]}
-      ListHeaderComponent={
-        <Header
-          subtitle={
-            sessionCount ? `${formatCount(sessionCount, 'session')} on this device` : 'Kept on this device'
-          }
-        />
-      }
-      ListEmptyComponent={
-        placeholder ?? (
-          <EmptyState
-            icon="time-outline"
-            title="No sessions yet"
-            message="Every timer you start is kept here, with each application and any time unprotected."
-            action={{ label: 'Start a timer', onPress: () => navigation.navigate('Apply') }}
-          />
-        )
-      }
+      ListHeaderComponent={<Header subtitle={`${formatCount(sessionCount, 'session')} on this device`} />}
       renderSectionHeader={({ section }) => (
         <View style={[tabStyles.body, styles.dayHeading]}>
           <Text variant="badge" tone="textSecondary" headingLevel={2}>
