@@ -11,7 +11,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { StorageNotice } from './components/StorageNotice';
 import { ToastHost } from './components/toast';
 import { AppNavigator } from './navigation/AppNavigator';
-import { LaunchScreen } from './screens/Launch/LaunchScreen';
+import { AppSwitcherCover, LaunchScreen } from './screens/Launch/LaunchScreen';
 import { AppStoreContext, useAppState } from './stores/hooks';
 import { getSchemeTheme, SchemeThemeContext } from './styles/theme';
 
@@ -43,6 +43,7 @@ function AppContent() {
       <AppNavigator ignoresInitialUrl={hasRecovered} />
       <StorageNotice />
       <ToastHost />
+      <AppSwitcherCover />
     </ErrorBoundary>
   );
 }

@@ -29,6 +29,7 @@ module.exports = {
   description: 'Know when to reapply. Local UV, a personal sunscreen timer and reminders.',
   version,
   scheme: ['noonring', APPLICATION_ID],
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: palette.navy,
   primaryColor: palette.forest,
@@ -85,6 +86,7 @@ module.exports = {
     // An app built with Xcode 27 does not launch without the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     './plugins/withAndroidStorageLimit',
+    './plugins/withoutRecentsScreenshot',
     './plugins/withWidgetsAndWatch',
   ],
 };

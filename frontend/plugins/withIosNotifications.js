@@ -1,24 +1,12 @@
 const { readFile, writeFile } = require('node:fs/promises');
 const path = require('node:path');
 const {
-  CodeGenerator,
   withAppDelegate,
   withDangerousMod,
   withEntitlementsPlist,
   withPlugins,
 } = require('expo/config-plugins');
-
-/** Inserts `lines` above the first line that matches `anchor`, replacing an earlier insertion. Throws without a match. */
-function insertLines(source, { tag, anchor, lines }) {
-  return CodeGenerator.mergeContents({
-    src: source,
-    newSrc: lines.join('\n'),
-    tag,
-    anchor,
-    offset: 0,
-    comment: '//',
-  }).contents;
-}
+const { insertLines } = require('./insertLines');
 
 /** iOS delivers the tap that launched the app only to a delegate that is set before launching finishes. */
 function withNotificationDelegates(config) {

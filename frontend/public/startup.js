@@ -7,6 +7,9 @@ new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
 const REGISTRATION_DELAY_MS = 1000;
 
 window.addEventListener('load', () => {
-  // `navigator.serviceWorker` is undefined on plain HTTP.
-  setTimeout(() => navigator.serviceWorker?.register('/service-worker.js'), REGISTRATION_DELAY_MS);
+  // `navigator.serviceWorker` is undefined on plain HTTP. A registration that fails is repeated at the next launch.
+  setTimeout(
+    () => navigator.serviceWorker?.register('/service-worker.js').catch(() => {}),
+    REGISTRATION_DELAY_MS,
+  );
 });

@@ -37,7 +37,7 @@ const ACTION_FACTORIES = [
   createUvActions,
 ];
 
-function createInitialState({ clock, locale }) {
+function createInitialState({ clock, lifecycle, locale }) {
   const records = Object.entries({ ...DEVICE_RECORDS, ...OWNER_RECORDS });
   return {
     ...Object.fromEntries(records.map(([name, { defaultValue }]) => [name, defaultValue])),
@@ -53,6 +53,7 @@ function createInitialState({ clock, locale }) {
     hasUnsavedChanges: false,
     hasQuarantinedRecords: false,
     deviceFormat: locale.getDeviceFormat(),
+    isForeground: lifecycle.isForeground(),
     isOnline: true,
     locationPermission: 'undetermined',
     notificationPermission: 'undetermined',

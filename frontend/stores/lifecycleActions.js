@@ -59,7 +59,7 @@ export function createLifecycleActions(context) {
 
   async function resumeApp() {
     // The ring must be current before storage has been read.
-    store.setState({ now: services.clock.getNow() });
+    store.setState({ now: services.clock.getNow(), isForeground: lifecycle.isForeground() });
     try {
       await loadState();
     } catch {
@@ -70,6 +70,11 @@ export function createLifecycleActions(context) {
     await publishState();
     // Sessions that cannot be archived stay in the event log until the next resume.
     await actions.archiveOldSessions().catch(() => {});
+  }
+
+  function suspendApp() {
+    store.setState({ isForeground: false });
+    updateForegroundWork();
   }
 
   /** Records a notification action or watch command, with or without a React tree. Rejects if it is not stored. */
@@ -93,7 +98,7 @@ export function createLifecycleActions(context) {
       const hasChanged = PUBLISHED_FIELDS.some((name) => state[name] !== previousState[name]);
       if (hasChanged && state.loadStatus === 'loaded') publishState();
     });
-    lifecycle.onChange((isForeground) => (isForeground ? resumeApp() : updateForegroundWork()));
+    lifecycle.onChange((isForeground) => (isForeground ? resumeApp() : suspendApp()));
     network.onChange((isOnline) => {
       const hasReconnected = isOnline && !store.getState().isOnline;
       store.setState({ isOnline });
@@ -101,6 +106,7 @@ export function createLifecycleActions(context) {
     });
     storage.onExternalChange?.(() => actions.reloadState().then(actions.reloadArchive));
     push?.onAction((action) => handleCommand({ ...action, source: 'notification' }));
+    push?.onPermissionChange?.(actions.refreshNotificationPermission);
     backgroundTask?.register(runBackgroundRefresh);
     actions.connectCompanions();
     return resumeApp();

@@ -30,7 +30,7 @@ export function selectOpenSession(state) {
   return session?.timer ? session : null;
 }
 
-export function selectLatestApplication(state) {
+function selectLatestApplication(state) {
   return selectLatestSession(state)?.applications.at(-1) ?? null;
 }
 

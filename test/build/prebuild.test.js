@@ -119,3 +119,8 @@ for (const [platform, expectedPackages] of Object.entries(NOTIFICATION_PACKAGES)
     assert.ok(['expo-background-task', 'expo-task-manager'].every(isLinked));
   });
 }
+
+test('Android’s app switcher keeps no picture of the ring', async () => {
+  const mainActivity = await readProjectFile('android/app/src/main/java/app/noonring/MainActivity.kt');
+  assert.match(mainActivity, /^import android\.os\.Build$.*setRecentsScreenshotEnabled\(false\)/ms);
+});

@@ -56,13 +56,12 @@ test('a morning fetch at UV 1 gives a 90-minute timer at 13:00 offline, from the
   app,
   clock,
   weather,
-  context,
 }) => {
   await clock.setTime('2026-06-15T07:00:00+01:00');
   weather.update({ uv: (time) => Math.max(1, createDailyUvCurve(9)(time)) });
   await app.launchOnboarded();
   await expect(app.getHeading('UV 1')).toBeVisible();
-  await context.setOffline(true);
+  await app.goOffline();
   await clock.advanceMinutes(6 * 60);
   await expect(app.getGroup('UV index')).toContainText(/^UV 9Very highForecast/);
   await app.startTimer();

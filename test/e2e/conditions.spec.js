@@ -33,11 +33,10 @@ test('the panel shows peak hours, cloud cover, temperature and sunset, in the ch
 test('acceptance 8: offline with a 4-hour-old snapshot, Today shows the cached UV as stale', async ({
   app,
   clock,
-  context,
 }) => {
   await app.launchOnboarded();
   await expect(app.getHeading('UV 6')).toBeVisible();
-  await context.setOffline(true);
+  await app.goOffline();
   await clock.advanceMinutes(4 * 60);
   await expect(app.getText('Stale: 4 hours ago the reading was UV 6.')).toBeVisible();
   await expect(app.getText('You’re offline')).toBeVisible();

@@ -79,6 +79,12 @@ export function createAppDriver(page, baseUrl) {
       await page.getByRole('heading').first().waitFor();
     },
 
+    /** Lets the service worker install first, because the browser logs a failed download as an error. */
+    async goOffline() {
+      await page.evaluate(() => navigator.serviceWorker.ready);
+      await page.context().setOffline(true);
+    },
+
     /** Waits for the UV, then logs the preselected sunscreen. */
     async startTimer(activity) {
       await getByRole('heading', /^UV \d/).waitFor();

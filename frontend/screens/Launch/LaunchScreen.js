@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Gradient } from '../../components/Gradient';
 import { Logo } from '../../components/Logo';
@@ -21,6 +21,18 @@ export function LaunchScreen() {
         <Logo size={112} />
       )}
     </Gradient>
+  );
+}
+
+/** iOS shows the app's last frame in its app switcher, where a ring that is hours old would still read "Protected". */
+export function AppSwitcherCover() {
+  const isCovered = useAppState(({ isForeground }) => Platform.OS === 'ios' && !isForeground);
+  return (
+    isCovered && (
+      <View style={StyleSheet.absoluteFill}>
+        <LaunchScreen />
+      </View>
+    )
   );
 }
 

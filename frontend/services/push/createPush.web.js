@@ -112,6 +112,10 @@ export function createPush({ clock }) {
 
     getPermission: async () => PERMISSION_STATUSES[Notification.permission],
     requestPermission: async () => PERMISSION_STATUSES[await Notification.requestPermission()],
+    /** A browser's site settings change the permission while the page stays visible. */
+    async onPermissionChange(listener) {
+      (await navigator.permissions.query({ name: 'notifications' })).addEventListener('change', listener);
+    },
     getDeliveryLimit: async () => 'openTab',
   };
 }

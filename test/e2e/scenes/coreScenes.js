@@ -107,7 +107,7 @@ export const CORE_SCENES = {
     await app.tapButton('Refresh UV');
     await app.getButton('Try again').waitFor();
     await captureScreen('today-failed');
-    await page.context().setOffline(true);
+    await app.goOffline();
     await app.getText('Stale').scrollIntoViewIfNeeded();
     await captureScreen('today-offline');
   },
