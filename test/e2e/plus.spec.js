@@ -104,6 +104,7 @@ test('a lapse offline leaves the running timer and its Reapply working', async (
   await app.tapButton('Apply');
   await app.selectRadio(/^Spray/);
   await app.tapButton('Start');
+  await app.page.evaluate(() => navigator.serviceWorker.ready);
   await context.setOffline(true);
   await clock.advanceMinutes(15);
   await expectRing(app, /25 minutes left/);
