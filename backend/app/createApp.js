@@ -24,7 +24,7 @@ async function authenticatedRoutes(app) {
   // preParsing runs after the rate limiter's onRequest hook and before the body is read.
   app.addHook('preParsing', async (request) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.account = await app.services.tokens.authenticate(token);
+    request.account = await app.services.tokens.authenticateToken(token);
   });
   app.register(accountRoutes).register(syncRoutes).register(entitlementRoutes);
 }

@@ -39,7 +39,10 @@ export function createAccountActions({ store, services, repository, actions }) {
     const { account } = store.getState();
     if (account && account.userId !== userId) actions.endSession();
     await actions.switchAccount({ userId, email, token });
-    await Promise.all([actions.syncAccount(), actions.refreshEntitlement()]);
+    actions.refreshEntitlement();
+    const syncResult = actions.syncAccount();
+    // Only a device without a profile waits, because the remote profile decides which screen follows.
+    if (!store.getState().profile) await syncResult;
     forgetCodeRequest();
   }
 

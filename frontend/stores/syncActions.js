@@ -46,7 +46,9 @@ export function createSyncActions({ store, services, actions }) {
     uploads.sort((left, right) => remoteRecordsById.has(right.id) - remoteRecordsById.has(left.id));
     for (const record of uploads) {
       const storedRecord = await actions.sendAuthorized(api.sunscreens.putSunscreen, record);
-      if (findSunscreen(record.id) === record) actions.storeSunscreens([storedRecord]);
+      if (findSunscreen(record.id) === record && !shallow(record, storedRecord)) {
+        actions.storeSunscreens([storedRecord]);
+      }
     }
   }
 

@@ -212,7 +212,6 @@ test('one UV alert a day holds across a refresh, a threshold change and a reload
 test('the blocked banner disappears, and reminders are scheduled, once notifications are allowed', async ({
   app,
   context,
-  page,
 }) => {
   await context.clearPermissions();
   await context.grantPermissions(['geolocation']);

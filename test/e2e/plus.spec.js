@@ -90,7 +90,7 @@ test('an operator’s grant arrives by Restore or by signing in, and a revocatio
   await expect(app.getGroup('Timeline')).toHaveCount(0);
 });
 
-test('a lapse offline leaves the running timer and its Reapply working', async ({ app, clock, context }) => {
+test('a lapse offline leaves the running timer and its Reapply working', async ({ app, clock }) => {
   await clock.setTime(TRIAL_ENTITLEMENT.expiresAt);
   await clock.advanceMinutes(-10);
   await app.launchOnboarded({
@@ -104,8 +104,7 @@ test('a lapse offline leaves the running timer and its Reapply working', async (
   await app.tapButton('Apply');
   await app.selectRadio(/^Spray/);
   await app.tapButton('Start');
-  await app.page.evaluate(() => navigator.serviceWorker.ready);
-  await context.setOffline(true);
+  await app.goOffline();
   await clock.advanceMinutes(15);
   await expectRing(app, /25 minutes left/);
   await app.tapButton('Reapply');

@@ -23,7 +23,7 @@ function describeError(error) {
 export function sendError(error, request, reply) {
   const { statusCode, code, message, retryAfterMs } = describeError(error);
   if (statusCode >= 500) request.log.error({ err: error }, message);
-  if (statusCode === 401) reply.header('www-authenticate', 'Bearer');
+  if (statusCode === 401) reply.header('www-authenticateToken', 'Bearer');
   if (retryAfterMs !== undefined) reply.header('retry-after', Math.ceil(retryAfterMs / SECOND_MS));
   reply.code(statusCode).send({ code, message });
 }

@@ -11,7 +11,7 @@ function buildRingSvg({ level, percent, minutesLeft }, color) {
   const foreground =
     minutesLeft > 0
       ? `<circle ${circleAttributes} transform="rotate(-90 50 50)" stroke-dasharray="${(circumference * percent) / 100} ${circumference}"/>`
-      : `<path d="${TIMER_ICONS[level].path}" stroke-width="2" transform="translate(29 29) scale(1.75)"/>`;
+      : `<path d="${TIMER_ICONS[level].path}" stroke-width="2" transform="translate(29 29) scaleLength(1.75)"/>`;
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" fill="none">
     <circle ${circleAttributes} stroke="${ringColors.track}"/>
     <g stroke="${color}" stroke-linecap="round" stroke-linejoin="round">${foreground}</g>
@@ -20,21 +20,21 @@ function buildRingSvg({ level, percent, minutesLeft }, color) {
 
 export function TimerWidget({ entry, builtAtText, size }) {
   const { label, detail, color, description, url } = getTimerBitmapContent(entry, builtAtText);
-  const scale = (length) => Math.round((length * size) / WIDGET_SIZE);
-  const ringStyle = { width: scale(92), height: scale(92) };
+  const scaleLength = (length) => Math.round((length * size) / WIDGET_SIZE);
+  const ringStyle = { width: scaleLength(92), height: scaleLength(92) };
   return (
     <WidgetFrame url={url} description={`${label}, ${description}`} style={{ alignItems: 'center' }}>
-      <OverlapWidget style={{ ...ringStyle, marginBottom: scale(6) }}>
+      <OverlapWidget style={{ ...ringStyle, marginBottom: scaleLength(6) }}>
         <SvgWidget svg={buildRingSvg(entry, color)} style={ringStyle} />
         {entry.minutesLeft > 0 && (
           <FlexWidget style={{ ...ringStyle, alignItems: 'center', justifyContent: 'center' }}>
-            <WidgetText text={String(entry.minutesLeft)} weight="bold" fontSize={scale(30)} />
-            <WidgetText text="min left" fontSize={scale(11)} color={WIDGET_COLORS.textSecondary} />
+            <WidgetText text={String(entry.minutesLeft)} weight="bold" fontSize={scaleLength(30)} />
+            <WidgetText text="min left" fontSize={scaleLength(11)} color={WIDGET_COLORS.textSecondary} />
           </FlexWidget>
         )}
       </OverlapWidget>
-      <WidgetText text={label} weight="bold" fontSize={scale(14)} color={color} />
-      <WidgetText text={detail} fontSize={scale(12)} color={WIDGET_COLORS.textSecondary} />
+      <WidgetText text={label} weight="bold" fontSize={scaleLength(14)} color={color} />
+      <WidgetText text={detail} fontSize={scaleLength(12)} color={WIDGET_COLORS.textSecondary} />
     </WidgetFrame>
   );
 }

@@ -27,7 +27,7 @@ export function createTokenService({ database, clock, secret }) {
   }
 
   /** Returns the token's account: `{ tokenId, userId, email }`. */
-  async function authenticate(token) {
+  async function authenticateToken(token) {
     const options = { algorithms: [ALGORITHM], currentDate: new Date(clock.getNow()) };
     const verification = await jwtVerify(token, key, options).catch(() => null);
     const account = verification && (await findTokenAccount(database, verification.payload.jti));
@@ -44,7 +44,7 @@ export function createTokenService({ database, clock, secret }) {
 
   return {
     issueToken,
-    authenticate,
+    authenticateToken,
     renewToken,
     revokeToken: ({ tokenId }) => deleteToken(database, tokenId),
   };
