@@ -12,9 +12,10 @@ import { StorageNotice } from './components/StorageNotice';
 import { ToastHost } from './components/toast';
 import { AppNavigator } from './navigation/AppNavigator';
 import { AppSwitcherCover, LaunchScreen } from './screens/Launch/LaunchScreen';
-import { AppStoreContext, useAppState } from './stores/hooks';
+import { AppStoreContext, useActions, useAppState } from './stores/hooks';
 import { getSchemeTheme, SchemeThemeContext } from './styles/theme';
 
+const AFTER_PAINT_MS = 100;
 const FONTS = { Figtree_400Regular, Figtree_600SemiBold, Figtree_800ExtraBold, ...Ionicons.font };
 // Browsers report no initial metrics. Without any, the first render is empty and blanks the HTML shell.
 const INITIAL_METRICS = initialWindowMetrics ?? {
@@ -29,12 +30,18 @@ loadAsync(FONTS).catch(() => {});
 function AppContent() {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const loadStatus = useAppState((state) => state.loadStatus);
+  const isForeground = useAppState((state) => state.isForeground);
+  const { refreshDeviceFormat } = useActions();
   const [hasRecovered, setHasRecovered] = useState(false);
   const isLoading = loadStatus === 'loading' || !(areFontsLoaded || fontError);
 
   useEffect(() => {
-    if (!isLoading) SplashScreen.hide();
-  }, [isLoading]);
+    if (isLoading) return;
+    SplashScreen.hide();
+    if (!isForeground) return;
+    const timeoutId = setTimeout(refreshDeviceFormat, AFTER_PAINT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isLoading, isForeground, refreshDeviceFormat]);
 
   if (isLoading || loadStatus === 'failed') return <LaunchScreen />;
 

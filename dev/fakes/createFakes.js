@@ -1,3 +1,4 @@
+import { createCodedError } from '@noonring/core';
 import { createClient } from '../../frontend/api/client';
 import { createClock } from '../../frontend/services/clock';
 import { API_URL } from '../../frontend/services/settings';
@@ -5,14 +6,17 @@ import { createFakeBilling } from './billing';
 import { devClient, sendSimulationToBackend, useSimulation } from './simulation';
 
 function createSimulatedClient() {
-  const client = createClient(API_URL);
-  client.interceptors.request.use(async (request) => {
-    if (useSimulation.getState().isNetworkFailing) throw new Error('Simulated network failure.');
-    // The dev backend forgets the simulation when it restarts.
-    await sendSimulationToBackend();
-    return request;
-  });
-  return client;
+  const methods = Object.entries(createClient(API_URL)).map(([method, sendRequest]) => [
+    method,
+    async (...parameters) => {
+      if (useSimulation.getState().isNetworkFailing)
+        throw createCodedError('network', 'Simulated network failure.');
+      // The dev backend forgets the simulation when it restarts.
+      await sendSimulationToBackend();
+      return sendRequest(...parameters);
+    },
+  ]);
+  return Object.fromEntries(methods);
 }
 
 function createFakeIdentity() {

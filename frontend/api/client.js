@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createAxios } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -11,14 +11,26 @@ function toApiError({ response, message }) {
   });
 }
 
-/** Returns an axios instance whose requests resolve to the response body. */
+/** Returns axios's request methods bound to `baseURL`. They resolve to the response body. */
 export function createClient(baseURL) {
-  const client = axios.create({ baseURL, timeout: REQUEST_TIMEOUT_MS });
-  client.interceptors.response.use(
-    (response) => response.data,
-    (error) => Promise.reject(toApiError(error)),
-  );
-  return client;
+  let instance;
+
+  async function sendRequest(config) {
+    // Created at the first request, so that a launch does not wait for axios to load.
+    instance ??= createAxios({ baseURL, timeout: REQUEST_TIMEOUT_MS });
+    try {
+      return (await instance.request(config)).data;
+    } catch (error) {
+      throw toApiError(error);
+    }
+  }
+
+  return {
+    get: (url, config) => sendRequest({ method: 'get', url, ...config }),
+    delete: (url, config) => sendRequest({ method: 'delete', url, ...config }),
+    post: (url, data, config) => sendRequest({ method: 'post', url, data, ...config }),
+    put: (url, data, config) => sendRequest({ method: 'put', url, data, ...config }),
+  };
 }
 
 export function buildAuthorization(token) {

@@ -53,7 +53,7 @@
         font-weight: 800;
       }
     </style>
-    <script src="/startup.js" defer></script>
+    <script src="/registerServiceWorker.js" defer></script>
   </head>
   <body>
     <div id="root">

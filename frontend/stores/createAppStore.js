@@ -37,7 +37,7 @@ const ACTION_FACTORIES = [
   createUvActions,
 ];
 
-function createInitialState({ clock, lifecycle, locale }) {
+function createInitialState({ clock, lifecycle }) {
   const records = Object.entries({ ...DEVICE_RECORDS, ...OWNER_RECORDS });
   return {
     ...Object.fromEntries(records.map(([name, { defaultValue }]) => [name, defaultValue])),
@@ -52,7 +52,6 @@ function createInitialState({ clock, lifecycle, locale }) {
     loadStatus: 'loading',
     hasUnsavedChanges: false,
     hasQuarantinedRecords: false,
-    deviceFormat: locale.getDeviceFormat(),
     isForeground: lifecycle.isForeground(),
     isOnline: true,
     locationPermission: 'undetermined',

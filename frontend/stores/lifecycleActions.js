@@ -18,7 +18,7 @@ const PUBLISHED_FIELDS = [
 
 export function createLifecycleActions(context) {
   const { store, services, repository, actions } = context;
-  const { lifecycle, locale, location, network, storage, push, backgroundTask } = services;
+  const { lifecycle, location, network, storage, push, backgroundTask } = services;
   let stopTicker = null;
 
   function publishState() {
@@ -36,7 +36,7 @@ export function createLifecycleActions(context) {
     if (locationPermission !== 'granted' && store.getState().devicePosition) {
       actions.saveRecords({ devicePosition: null });
     }
-    store.setState({ locationPermission, deviceFormat: locale.getDeviceFormat(), loadStatus: 'loaded' });
+    store.setState({ locationPermission, loadStatus: 'loaded' });
   }
 
   function contactBackend() {

@@ -1,5 +1,6 @@
 import { getNextUpdatedAt, PROFILE_DEFAULTS, profileSchema } from '@noonring/core';
 import * as v from 'valibot';
+import { shallow } from 'zustand/vanilla/shallow';
 import { DEVICE_RECORDS } from './persistence/records';
 
 export function createProfileActions({ store, services, actions }) {
@@ -17,7 +18,13 @@ export function createProfileActions({ store, services, actions }) {
     actions.syncAccount();
   }
 
+  function refreshDeviceFormat() {
+    const deviceFormat = services.locale.getDeviceFormat();
+    if (!shallow(deviceFormat, store.getState().deviceFormat)) actions.saveRecords({ deviceFormat });
+  }
+
   return {
+    refreshDeviceFormat,
     updateProfile: (changes) => saveProfile(() => changes),
     /** Equal `onboardedAt` and `updatedAt` mark the profile as fresh from onboarding. */
     saveOnboardingProfile: (fields) => saveProfile((updatedAt) => ({ ...fields, onboardedAt: updatedAt })),

@@ -24,6 +24,9 @@ export const ONBOARDING_STEPS = [
   'done',
 ];
 
+const clockFormatSchema = v.picklist(['12h', '24h']);
+const temperatureUnitSchema = v.picklist(['celsius', 'fahrenheit']);
+
 /** Each name is both a storage key suffix and a field of the app state. */
 export const DEVICE_RECORDS = {
   account: { schema: storedAccountSchema, defaultValue: null },
@@ -32,11 +35,16 @@ export const DEVICE_RECORDS = {
     schema: v.object({ step: v.picklist(ONBOARDING_STEPS), skinType: v.nullable(skinTypeSchema) }),
     defaultValue: { step: 'welcome', skinType: null },
   },
+  // Stored because reading it loads the system's locale data, which would delay the first screen.
+  deviceFormat: {
+    schema: v.object({ clockFormat: clockFormatSchema, temperatureUnit: temperatureUnitSchema }),
+    defaultValue: { clockFormat: '24h', temperatureUnit: 'celsius' },
+  },
   preferences: {
     // Null means that the device decides.
     schema: v.object({
-      clockFormat: v.nullable(v.picklist(['12h', '24h'])),
-      temperatureUnit: v.nullable(v.picklist(['celsius', 'fahrenheit'])),
+      clockFormat: v.nullable(clockFormatSchema),
+      temperatureUnit: v.nullable(temperatureUnitSchema),
       city: v.nullable(citySchema),
     }),
     defaultValue: { clockFormat: null, temperatureUnit: null, city: null },

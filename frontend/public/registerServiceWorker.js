@@ -1,8 +1,3 @@
-// Runs while the bundle is still downloading.
-
-// The first date formatter loads the browser's locale data, which services/hourCycle.web.js would otherwise wait for.
-new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
-
 // `load` fires before React's first render, and precaching must not compete with that render.
 const REGISTRATION_DELAY_MS = 1000;
 

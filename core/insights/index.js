@@ -1,3 +1,0 @@
-export * from './history.js';
-export * from './periods.js';
-export * from './totals.js';

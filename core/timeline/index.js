@@ -1,3 +1,0 @@
-export * from './timeline.js';
-export * from './watchCommands.js';
-export * from './watchContext.js';

@@ -1,3 +1,0 @@
-export * from './errors.js';
-export * from './exportFile.js';
-export * from './importPlan.js';
