@@ -27,8 +27,7 @@ async function addFontPreloads(outputDirectory) {
   await writeFile(htmlPath, html.replace('</head>', `${links.join('')}</head>`));
 }
 
-/** Writes service-worker.js, which precaches every file of the release in `outputDirectory`. */
-export /** Makes V8 compile the entry bundle on a background thread while it downloads, instead of on the main thread at first use. */
+/** Makes V8 compile the entry bundle on a background thread while it downloads, instead of on the main thread at first use. */
 async function addCompileHint(outputDirectory) {
   const [bundlePath] = await listFiles(outputDirectory, /index-[0-9a-f]{32}\.js$/);
   const filePath = path.join(outputDirectory, bundlePath);
@@ -40,7 +39,8 @@ export async function addLoadingHints(outputDirectory) {
   await addCompileHint(outputDirectory);
 }
 
-async function generateServiceWorker(outputDirectory) {
+/** Writes service-worker.js, which precaches every file of the release in `outputDirectory`. */
+export async function generateServiceWorker(outputDirectory) {
   const { warnings } = await generateSW({
     swDest: path.join(outputDirectory, 'service-worker.js'),
     mode: 'production',
