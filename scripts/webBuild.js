@@ -74,12 +74,17 @@ async function compressFile(filePath) {
   await writeFile(`${filePath}.br`, await promisify(brotliCompress)(content));
 }
 
+/** Adds the service worker and the `.br` and `.gz` files. */
+export async function packageWebExport(outputDirectory) {
+  await generateServiceWorker(outputDirectory);
+  const filePaths = await listFiles(outputDirectory, COMPRESSIBLE_FILE);
+  await Promise.all(filePaths.map((filePath) => compressFile(path.join(outputDirectory, filePath))));
+}
+
 /** Builds the deployable web app into `outputDirectory`. `exportOptions` are passed to `exportApp`. */
 export async function buildWebApp({ outputDirectory, ...exportOptions }) {
   await exportApp({ platforms: ['web'], outputDirectory, ...exportOptions });
   await rm(path.join(outputDirectory, 'metadata.json'));
   await addLoadingHints(outputDirectory);
-  await generateServiceWorker(outputDirectory);
-  const filePaths = await listFiles(outputDirectory, COMPRESSIBLE_FILE);
-  await Promise.all(filePaths.map((filePath) => compressFile(path.join(outputDirectory, filePath))));
+  await packageWebExport(outputDirectory);
 }

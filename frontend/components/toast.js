@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -13,7 +14,10 @@ const BOTTOM_OFFSET = 84;
 
 /** Shows `message` briefly. With `onUndo` it stays longer and offers Undo. */
 export function showToast(message, { onUndo } = {}) {
-  Toast.show({ type: 'message', text1: message, props: { onUndo }, visibilityTime: onUndo ? 8000 : 4000 });
+  // A transition lets the change that the toast confirms paint first.
+  startTransition(() =>
+    Toast.show({ type: 'message', text1: message, props: { onUndo }, visibilityTime: onUndo ? 8000 : 4000 }),
+  );
   AccessibilityInfo.announceForAccessibility(message);
 }
 

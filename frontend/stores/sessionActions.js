@@ -30,17 +30,21 @@ export function createSessionActions({ store, services, repository, actions }) {
   /** Advances `now` to the clock's time and returns it. Records a rollback of the clock. */
   function observeClock() {
     const now = services.clock.getNow();
-    const rollbackEvent = detectClockRollback(store.getState(), now);
-    store.setState(
-      rollbackEvent ? { now, lastObservedAt: null, events: storeEvent(rollbackEvent) } : { now },
-    );
-
     const state = store.getState();
+    const rollbackEvent = detectClockRollback(state, now);
     const session = selectLatestSession(state);
     const hasAdvanced =
       session && now > state.lastObservedAt && (session.endedAt ?? Infinity) > state.lastObservedAt;
     if (rollbackEvent || hasAdvanced || state.lastObservedAt - now > CLOCK_TOLERANCE_MS) {
+      // One update, because each one replays the log.
+      store.setState({
+        now,
+        lastObservedAt: now,
+        events: rollbackEvent ? storeEvent(rollbackEvent) : state.events,
+      });
       actions.saveRecords({ lastObservedAt: now });
+    } else {
+      store.setState({ now });
     }
     return now;
   }

@@ -1,5 +1,6 @@
 import { formatAge, formatTime, getClockFormat, getLocalDate } from '@noonring/core';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -15,7 +16,7 @@ function selectUpdatedText(state) {
   return `Updated ${isToday ? formatTime(fetchedAt, getClockFormat(state)) : `${formatAge(state.now - fetchedAt)} ago`}`;
 }
 
-export function LocationBar() {
+export const LocationBar = memo(function LocationBar() {
   const navigation = useNavigation();
   const { refreshUv } = useActions();
   const locationName = useAppState(selectLocationName);
@@ -49,7 +50,7 @@ export function LocationBar() {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center' },
