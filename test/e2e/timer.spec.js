@@ -26,6 +26,7 @@ test.describe('an 80-minute timer', () => {
   });
 
   test('shows its ring, actions, UV and all four panel values without scrolling', async ({ app, page }) => {
+    await expect(app.getGroup('Peak UV hours')).toContainText('All day');
     const { y: barTop } = await page.getByRole('tablist').boundingBox();
     for (const locator of [
       app.ring,

@@ -51,8 +51,8 @@ export function SkinTypeStep({ frameProps, onDone }) {
           action={{ label: 'Try again', onPress: handleRestore }}
         />
       )}
-      <SkinTypePicker value={skinType} onChange={(value) => updateOnboarding({ skinType: value })} />
       {hasSubmitted && !skinType && <ErrorText message="Choose the type that is closest to your skin." />}
+      <SkinTypePicker value={skinType} onChange={(value) => updateOnboarding({ skinType: value })} />
     </StepFrame>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   formatTemperature,
   formatTime,
   getClockFormat,
@@ -18,6 +19,7 @@ const POLAR_NOTES = { day: 'Midnight sun', night: 'Polar night' };
 function describePeakHours(day, clockFormat) {
   if (!day?.hasForecast) return MISSING_VALUE;
   if (!day.peakHours) return 'UV stays low';
+  if (day.peakHours.end - day.peakHours.start === DAY_MS) return 'All day';
   return [day.peakHours.start, day.peakHours.end]
     .map((time) => formatTime(time, clockFormat, day.utcOffsetMinutes))
     .join('–')
