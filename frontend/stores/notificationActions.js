@@ -33,7 +33,8 @@ export function createNotificationActions({ store, services, actions }) {
     const orphanedIds = [...scheduledSignatures.keys()].filter((id) => !(id in nextLog));
     try {
       for (const id of new Set([...cancelledIds, ...orphanedIds])) {
-        await push.cancel(id);
+        // Tabs share the pending list. Cancelling a moved id could remove what another tab has just scheduled.
+        await (id in nextLog && push.dismiss ? push.dismiss(id) : push.cancel(id));
         scheduledSignatures.delete(id);
       }
       for (const item of pendingItems) await scheduleItem(item);

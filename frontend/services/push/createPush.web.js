@@ -27,6 +27,11 @@ async function showNotification(registration, id, { fireAt, payload }) {
   });
 }
 
+async function dismissNotification(id) {
+  const registration = await navigator.serviceWorker.getRegistration();
+  for (const notification of (await registration?.getNotifications({ tag: id })) ?? []) notification.close();
+}
+
 /**
  * `Push` on the Notification API, or undefined in a browser without it. Browsers cannot schedule a notification, so
  * every tab watches one shared list of pending items and the first to remove a due item shows it.
@@ -105,11 +110,10 @@ export function createPush({ clock }) {
 
     async cancel(id) {
       await runExclusive(() => pendingStore.removeItem(id));
-      const registration = await navigator.serviceWorker.getRegistration();
-      for (const notification of (await registration?.getNotifications({ tag: id })) ?? [])
-        notification.close();
+      await dismissNotification(id);
     },
 
+    dismiss: dismissNotification,
     getPermission: async () => PERMISSION_STATUSES[Notification.permission],
     requestPermission: async () => PERMISSION_STATUSES[await Notification.requestPermission()],
     /** A browser's site settings change the permission while the page stays visible. */
