@@ -14,8 +14,12 @@ async function startWithSource(context, sourceOptions, now) {
 }
 
 test('returns the weather at the time of the request, for rounded coordinates', async (context) => {
-  const uv = (time) => Math.max(0, 9 - Math.abs(time - NOW - HOUR_MS) / HOUR_MS);
-  const api = await startWithSource(context, { uv, cloudCover: 20.4, tempC: -0.04 }, NOW + 30 * MINUTE_MS);
+  const getUv = (time) => Math.max(0, 9 - Math.abs(time - NOW - HOUR_MS) / HOUR_MS);
+  const api = await startWithSource(
+    context,
+    { uv: getUv, cloudCover: 20.4, tempC: -0.04 },
+    NOW + 30 * MINUTE_MS,
+  );
   const { body, headers } = await api.get('/uv?lat=38.72231&lon=-9.13934');
   const { hourlyUv, hourlyWeather, dailyForecasts, sunset, ...fields } = body;
   assert.deepEqual(fields, {

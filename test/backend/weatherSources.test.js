@@ -163,8 +163,8 @@ test('MET Norway: identifies the app, waits for Expires and revalidates', async 
 
 test('a source that hangs times out, is skipped for 60 s after three failures, then recovers', async (context) => {
   // The first request stalls in the body; the others get no headers.
-  const primary = (request, response) => api.openMeteo.requests.length === 1 && response.write('{');
-  const api = await startWithSources(context, { primary });
+  const stallResponse = (request, response) => api.openMeteo.requests.length === 1 && response.write('{');
+  const api = await startWithSources(context, { primary: stallResponse });
   assert.deepEqual(await runConcurrently(3, api.getUncachedSource), Array(3).fill('met-norway'));
   api.openMeteo.handleRequest = respondWithForecast;
   api.clock.now += 59 * SECOND_MS;

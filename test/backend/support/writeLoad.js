@@ -25,15 +25,15 @@ export function startWriteLoad(context, account) {
   });
 
   /** Resolves to the set of response statuses. */
-  async function stop() {
+  async function stopWriters() {
     isRunning = false;
     await writers;
     return statuses;
   }
-  context.after(stop);
+  context.after(stopWriters);
 
   return {
-    stop,
+    stop: stopWriters,
     waitForWrites(count) {
       const targetCount = acknowledgedCount + count;
       return waitUntil(() => acknowledgedCount >= targetCount);
